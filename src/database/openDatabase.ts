@@ -1,0 +1,43 @@
+import type { SqlConnection, SqliteService } from '../platform/sqlite';
+import { createDatabase, type Database, runAtomically } from './Database';
+import { migrations as allMigrations } from './migrations';
+
+export class NewerDatabaseError extends Error {
+  constructor(storedVersion: number, supportedVersion: number) {
+    super(`Database version ${storedVersion} is newer than supported version ${supportedVersion}`);
+    this.name = 'NewerDatabaseError';
+  }
+}
+
+async function applyMigrations(connection: SqlConnection, migrations: string[]): Promise<void> {
+  const [{ user_version: storedVersion }] = await connection.selectRows<{ user_version: number }>(
+    'PRAGMA user_version',
+    [],
+  );
+  if (storedVersion > migrations.length) {
+    throw new NewerDatabaseError(storedVersion, migrations.length);
+  }
+  for (let index = storedVersion; index < migrations.length; index++) {
+    await runAtomically(connection, () =>
+      connection.executeScript(`${migrations[index]}; PRAGMA user_version = ${index + 1}`),
+    );
+  }
+}
+
+/** Opens and migrates the database at `path`. A file that cannot be opened is left untouched. */
+export async function openDatabase(
+  sqlite: SqliteService,
+  path: string,
+  migrations: string[] = allMigrations,
+): Promise<Database> {
+  const connection = await sqlite.openConnection(path);
+  try {
+    // secure_delete overwrites the pages of a deleted client.
+    await connection.executeScript('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await applyMigrations(connection, migrations);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  return createDatabase(connection);
+}
