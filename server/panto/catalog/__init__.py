@@ -1,0 +1,1 @@
+"""Suppliers, frames, their files and the sync protocol."""
