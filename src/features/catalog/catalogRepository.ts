@@ -1,0 +1,140 @@
+import type { SqlExecutor } from '../../database/Database';
+import type { CatalogCriteria, CatalogQuery } from './catalogFilter';
+import type { CatalogFrame } from './catalogFrame';
+import { getMatchCondition, getMatchOrder, getMatchSource } from './frameMatchSql';
+import { getVisibilitySql } from './visibility';
+
+export interface CatalogPageRequest {
+  query: CatalogQuery;
+  offset: number;
+  limit: number;
+}
+
+export interface CatalogPage {
+  frames: CatalogFrame[];
+  /** The number of matches on all pages. */
+  total: number;
+}
+
+export interface VisibleSupplier {
+  id: string;
+  name: string;
+}
+
+export interface CatalogOverview {
+  /** In name order. */
+  suppliers: VisibleSupplier[];
+  /** Whether the tablet holds any frame, visible or not. */
+  hasFrames: boolean;
+  hasVisibleFrames: boolean;
+}
+
+interface FrameRow extends Omit<CatalogFrame, 'imageUrls' | 'variants' | 'isInStore'> {
+  imageUrls: string;
+  variants: string;
+  isInStore: number;
+}
+
+/** From this many matches, walking the name index fills a page sooner than sorting them does. */
+const NAME_INDEX_MIN_MATCHES = 1500;
+
+const FRAME_COLUMNS = `id, supplierId, modelName, code, type, gender, shape, material, rimType,
+  lensWidthMm, bridgeMm, templeMm, priceMinor, currency, currencyExponent, modelUrl, updatedAt,
+  imageUrls, variants,
+  (SELECT name FROM suppliers WHERE suppliers.id = frames.supplierId) AS supplierName,
+  id IN (SELECT frameId FROM stock_flags) AS isInStore`;
+
+function parseFrameRow(row: FrameRow): CatalogFrame {
+  return {
+    ...row,
+    imageUrls: JSON.parse(row.imageUrls) as CatalogFrame['imageUrls'],
+    variants: JSON.parse(row.variants) as CatalogFrame['variants'],
+    isInStore: Boolean(row.isInStore),
+  };
+}
+
+export async function countMatches(
+  executor: SqlExecutor,
+  criteria: CatalogCriteria,
+): Promise<number> {
+  const { sql, parameters } = getMatchCondition(criteria);
+  const [{ total }] = await executor.selectRows<{ total: number }>(
+    `SELECT count(*) AS total FROM ${getMatchSource(criteria.filter)} WHERE ${sql}`,
+    parameters,
+  );
+  return total;
+}
+
+export async function getCatalogPage(
+  executor: SqlExecutor,
+  { query, offset, limit }: CatalogPageRequest,
+): Promise<CatalogPage> {
+  const total = await countMatches(executor, query);
+  if (total <= offset) {
+    return { frames: [], total };
+  }
+  const source =
+    query.sort.order === 'name' && total >= NAME_INDEX_MIN_MATCHES
+      ? 'frames INDEXED BY frames_by_name'
+      : getMatchSource(query.filter);
+  const condition = getMatchCondition(query);
+  const order = getMatchOrder(query);
+  // The inner query reads only an index. The outer one reads the full rows of this page.
+  const rows = await executor.selectRows<FrameRow>(
+    `SELECT ${FRAME_COLUMNS} FROM frames WHERE frames.rowid IN (
+       SELECT frames.rowid FROM ${source} WHERE ${condition.sql}
+       ORDER BY ${order.sql} LIMIT ? OFFSET ?
+     ) ORDER BY ${order.sql}`,
+    [...condition.parameters, ...order.parameters, limit, offset, ...order.parameters],
+  );
+  return { frames: rows.map(parseFrameRow), total };
+}
+
+/** Returns null unless the frame exists and is visible. */
+export async function getVisibleFrame(
+  executor: SqlExecutor,
+  frameId: string,
+): Promise<CatalogFrame | null> {
+  const row = await executor.selectRow<FrameRow>(
+    `SELECT ${FRAME_COLUMNS} FROM frames WHERE id = ? AND ${getVisibilitySql('supplierId')}`,
+    [frameId],
+  );
+  return row && parseFrameRow(row);
+}
+
+export async function getCatalogOverview(executor: SqlExecutor): Promise<CatalogOverview> {
+  const suppliers = await executor.selectRows<VisibleSupplier>(
+    `SELECT id, name FROM suppliers WHERE ${getVisibilitySql('id')} ORDER BY searchName, id`,
+  );
+  const [row] = await executor.selectRows<{ hasFrames: number; hasVisibleFrames: number }>(
+    `SELECT EXISTS (SELECT 1 FROM frames) AS hasFrames,
+       EXISTS (SELECT 1 FROM frames WHERE ${getVisibilitySql('supplierId')}) AS hasVisibleFrames`,
+  );
+  return {
+    suppliers,
+    hasFrames: Boolean(row.hasFrames),
+    hasVisibleFrames: Boolean(row.hasVisibleFrames),
+  };
+}
+
+/** Lists the ISO 4217 codes of the visible frames, most frequent first. */
+export async function listCurrencies(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.selectRows<{ currency: string }>(
+    `SELECT currency FROM frames WHERE currency IS NOT NULL AND ${getVisibilitySql('supplierId')}
+     GROUP BY currency ORDER BY count(*) DESC, currency`,
+  );
+  return rows.map(row => row.currency);
+}
+
+export function setStockFlag(
+  executor: SqlExecutor,
+  frameId: string,
+  isInStore: boolean,
+): Promise<void> {
+  return executor.execute(
+    isInStore
+      ? 'INSERT OR IGNORE INTO stock_flags (frameId) VALUES (?)'
+      : 'DELETE FROM stock_flags WHERE frameId = ?',
+    [frameId],
+  );
+}
