@@ -1,11 +1,13 @@
 """The SQLAlchemy extension and the base class of all models."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text
-from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy import ARRAY, ColumnElement, DateTime, Enum, MetaData, Text, any_, literal
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, registry
 
 CONSTRAINT_NAMES = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
@@ -32,3 +34,8 @@ class Model(DeclarativeBase):
 
 
 db = SQLAlchemy(model_class=Model)
+
+
+def match_any(column: InstrumentedAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, with one array parameter, so the value count is unlimited."""
+    return column == any_(literal(list(values), ARRAY(column.type)))

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 
 from flask import Response
 from flask_jwt_extended import JWTManager, create_access_token
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import Interval, cast, delete, func, select, update
 from werkzeug.datastructures import WWWAuthenticate
 from werkzeug.exceptions import Unauthorized
 
@@ -25,7 +25,8 @@ jwt_manager = JWTManager()
 def issue_token(account_id: UUID, device: Mapping[str, str]) -> str:
     session = AuthSession(id=uuid4(), account_id=account_id, device=dict(device))
     db.session.add(session)
-    return create_access_token(str(account_id), additional_claims={"jti": str(session.id)})
+    token: str = create_access_token(str(account_id), additional_claims={"jti": str(session.id)})
+    return token
 
 
 def revoke_token(claims: Mapping[str, Any]) -> None:
@@ -41,8 +42,8 @@ def revoke_account_tokens(account_id: UUID) -> None:
 def is_token_revoked(_header: Mapping[str, Any], claims: Mapping[str, Any]) -> bool:
     """Return whether the token is revoked or expired, and renew it otherwise."""
     is_token_session = AuthSession.id == UUID(claims["jti"])
-    idle_time: timedelta | None = db.session.scalar(
-        select(func.now() - AuthSession.last_used_at).where(is_token_session)
+    idle_time = db.session.scalar(
+        select(cast(func.now() - AuthSession.last_used_at, Interval)).where(is_token_session)
     )
     if idle_time is None or idle_time >= IDLE_TIMEOUT:
         return True

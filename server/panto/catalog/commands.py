@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from panto.catalog import suppliers
 from panto.catalog.frames import list_frame_ids, load_frame_records
+from panto.catalog.importer.command import import_file
 from panto.catalog.models import Supplier
 from panto.catalog.writer import write_catalog
 from panto.cli import CommandGroup
@@ -12,6 +13,7 @@ from panto.database import db
 
 suppliers_cli = CommandGroup("suppliers", help="Manage frame suppliers.")
 catalog_cli = CommandGroup("catalog", help="Manage the frame catalog.")
+catalog_cli.add_command(import_file)
 
 
 @suppliers_cli.command("create")

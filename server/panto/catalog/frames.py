@@ -5,22 +5,16 @@ from collections.abc import Collection
 from dataclasses import fields
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import select
 
 from panto.catalog.models import Frame, FrameVariant
 from panto.catalog.records import FrameRecord, VariantRecord
-from panto.database import db
+from panto.database import db, match_any
 
 FRAME_COLUMNS = [
     getattr(Frame, field.name) for field in fields(FrameRecord) if field.name != "variants"
 ]
 VARIANT_COLUMNS = [getattr(FrameVariant, field.name) for field in fields(VariantRecord)]
-
-
-def match_any_id(column: InstrumentedAttribute[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
-    """Like `column.in_(ids)`, with one array parameter, so the id count is unlimited."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def list_frame_ids(supplier_id: UUID, *, is_removed: bool = False) -> set[UUID]:
@@ -39,11 +33,11 @@ def load_frame_records(frame_ids: Collection[UUID]) -> dict[UUID, FrameRecord]:
     variants_by_frame_id = defaultdict(list)
     for row in db.session.execute(
         select(*VARIANT_COLUMNS)
-        .where(match_any_id(FrameVariant.frame_id, frame_ids))
+        .where(match_any(FrameVariant.frame_id, frame_ids))
         .order_by(FrameVariant.position)
     ):
         variants_by_frame_id[row.frame_id].append(VariantRecord(*row))
-    rows = db.session.execute(select(*FRAME_COLUMNS).where(match_any_id(Frame.id, frame_ids)))
+    rows = db.session.execute(select(*FRAME_COLUMNS).where(match_any(Frame.id, frame_ids)))
     return {
         row["id"]: FrameRecord(**row, variants=variants_by_frame_id[row["id"]])
         for row in rows.mappings()

@@ -13,12 +13,11 @@ from uuid import UUID
 
 from sqlalchemy import delete, func, insert, select, update
 
-from panto.catalog.frames import match_any_id
 from panto.catalog.models import CatalogRevision, Frame, FrameVariant, Supplier
 from panto.catalog.records import FrameRecord
 from panto.catalog.revisions import get_newest_revision
 from panto.catalog.schemas import FrameSchema
-from panto.database import db
+from panto.database import db, match_any
 from panto.identifiers import derive_supplier_id
 
 CATALOG_LOCK_KEY = int.from_bytes(b"panto")
@@ -68,7 +67,7 @@ class CatalogWriter:
         db.session.flush()
         connection = db.session.connection()
         frame_ids = [frame.id for frame in frames]
-        connection.execute(delete(Frame).where(match_any_id(Frame.id, frame_ids)))
+        connection.execute(delete(Frame).where(match_any(Frame.id, frame_ids)))
         connection.execute(insert(Frame), frame_rows)
         connection.execute(insert(FrameVariant), variant_rows)
         self.recounted_supplier_ids.update(frame.supplier_id for frame in frames)
@@ -85,7 +84,7 @@ class CatalogWriter:
             return
         supplier_ids = db.session.scalars(
             update(Frame)
-            .where(match_any_id(Frame.id, frame_ids))
+            .where(match_any(Frame.id, frame_ids))
             .values(is_removed=True, updated_at=self.revision)
             .returning(Frame.supplier_id),
             execution_options={"synchronize_session": False},

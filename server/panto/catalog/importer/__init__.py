@@ -1,0 +1,1 @@
+"""`flask catalog import`: reads a supplier file, validates it and applies it."""

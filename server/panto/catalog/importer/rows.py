@@ -1,0 +1,118 @@
+"""Turns a table's cells into validated rows."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from functools import lru_cache, partial
+from pathlib import Path
+from typing import Any
+
+from panto.catalog.importer.cells import Cell, clean_text, is_blank
+from panto.catalog.importer.columns import parse_cell
+from panto.catalog.importer.errors import InvalidValueError, RowProblem, describe_row
+from panto.catalog.importer.headers import MEASUREMENT_COLUMNS, Column
+from panto.catalog.importer.limits import MAX_ROW_COUNT
+from panto.catalog.importer.progress import track_progress
+from panto.catalog.importer.sizes import InvalidSizeError, combine_size
+from panto.catalog.importer.summary import ImportSummary
+from panto.catalog.importer.tables import Table
+from panto.cli import OperatorError
+
+TOTAL_LABEL = re.compile(r"(sub-?|grand )?totals?\b|sum(me)?\b", re.IGNORECASE)
+MIN_NOTE_WORD_COUNT = 4
+
+
+@dataclass(slots=True)
+class Row:
+    table: Table
+    number: int
+    # Has a key for each column in the file. A blank cell is None.
+    values: dict[Column, Any]
+
+    def create_problem(self, column: Column, cause: str) -> RowProblem:
+        column_name = repr(self.table.header.get_name(column))
+        return RowProblem(self.table.sheet_name, self.number, column_name, cause)
+
+
+class RowReader:
+    """Collects valid rows, and appends a problem for each invalid cell."""
+
+    def __init__(
+        self, base_directory: Path, summary: ImportSummary, problems: list[RowProblem]
+    ) -> None:
+        self.summary = summary
+        self.problems = problems
+        self.rows: list[Row] = []
+        self.row_count = 0
+        # Catalogs repeat most of their values, so rows share the parsed objects.
+        self.parse_cell = lru_cache(maxsize=65_536)(partial(parse_cell, base_directory))
+
+    def read_table(self, table: Table) -> None:
+        self.summary.unrecognised_columns += table.header.list_unrecognised_names()
+        for row_number, cells in track_progress(self.iterate_data_rows(table), "Rows read"):
+            self.row_count += 1
+            if self.row_count > MAX_ROW_COUNT:
+                raise OperatorError(f"The file has more than {MAX_ROW_COUNT:,} rows.")
+            row = Row(table, row_number, values={})
+            if row_problems := self.parse_cells(row, cells):
+                self.problems += row_problems
+            else:
+                self.rows.append(row)
+
+    def iterate_data_rows(self, table: Table) -> Iterator[tuple[int, list[Cell]]]:
+        header = table.header
+        header_names = [name.casefold() for name in header.names if name]
+        for row_number, cells in enumerate(table.rows, start=header.row_number + 1):
+            filled_cells = [cell for cell in cells if cell != "" and not is_blank(cell)]
+            if not filled_cells:
+                continue
+            first_text = clean_text(str(filled_cells[0]))
+            is_repeated_header = first_text.casefold() == header_names[0] and header_names == [
+                clean_text(str(cell)).casefold() for cell in filled_cells
+            ]
+            if is_repeated_header or is_annotation(first_text, len(filled_cells)):
+                location = describe_row(table.sheet_name, row_number)
+                self.summary.ignored[f"{location}, a heading, note or total"] += 1
+            else:
+                yield row_number, cells
+
+    def parse_cells(self, row: Row, cells: Sequence[Cell]) -> list[RowProblem]:
+        """Fill `row.values`, and return the row's problems."""
+        header = row.table.header
+        for index in range(len(header.names), len(cells)):
+            if not is_blank(cells[index]) and not row.table.sheet_name:
+                cause = f"{cells[index]!r} has no header; quote values that contain the delimiter"
+                return [RowProblem("", row.number, str(index + 1), cause)]
+
+        causes: dict[Column, str] = {}
+        for column, (index,) in header.indexes.items():
+            try:
+                cell = cells[index] if index < len(cells) else ""
+                row.values[column] = self.parse_cell(column, cell)
+            except InvalidValueError as error:
+                causes[column] = str(error)
+        if row.values.get(Column.CODE) is None:
+            causes.setdefault(Column.CODE, "the value is missing")
+        if causes.keys().isdisjoint([Column.SIZE, *MEASUREMENT_COLUMNS]):
+            measurements = {
+                column: row.values.pop(column)
+                for column in MEASUREMENT_COLUMNS
+                if column in row.values
+            }
+            try:
+                row.values[Column.SIZE] = combine_size(row.values.get(Column.SIZE), measurements)
+            except InvalidSizeError as error:
+                causes[error.column] = str(error)
+        return [row.create_problem(column, cause) for column, cause in causes.items()]
+
+
+def is_annotation(first_text: str, filled_cell_count: int) -> bool:
+    """Return whether a row is a section heading, a note or a total.
+
+    A lone cell that could be a frame's code is none of these, so its row is refused.
+    """
+    if filled_cell_count == 1:
+        has_digit = any(char.isdigit() for char in first_text)
+        if not has_digit or len(first_text.split()) >= MIN_NOTE_WORD_COUNT:
+            return True
+    return filled_cell_count <= 3 and TOTAL_LABEL.match(first_text) is not None
