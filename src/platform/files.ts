@@ -33,7 +33,10 @@ export interface FileService {
   move(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file or a directory tree. A missing `path` is not an error. */
   remove(path: string): Promise<void>;
-  /** Resolves for every HTTP status. Rejects on a network error, a timeout or an abort. */
+  /**
+   * Resolves for every HTTP status and follows no redirect. Rejects on a network error, a timeout
+   * or an abort. After anything but a 2xx status, the caller removes what is left at `path`.
+   */
   download(request: DownloadRequest): Promise<{ statusCode: number }>;
   /** Removes one output of the camera, the photo library, the encoder or a GL snapshot. */
   removeTemporaryFile(uri: string): Promise<void>;
@@ -41,7 +44,8 @@ export interface FileService {
   clearTemporaryFiles(): Promise<void>;
 }
 
-const STORAGE_FULL_PATTERN = /ENOSPC|no space left|enough space|disk is full|SQLITE_FULL/i;
+const STORAGE_FULL_PATTERN =
+  /ENOSPC|no space left|enough space|out of space|disk is full|SQLITE_FULL/i;
 
 /** Whether a file or SQLite operation failed because the disk is full. */
 export function isStorageFullError(error: unknown): boolean {

@@ -4,7 +4,7 @@ import type { ComponentType, Ref } from 'react';
 export type CameraPermission = 'granted' | 'denied' | 'blocked' | 'unavailable';
 
 export interface PermissionService {
-  /** Returns the current status without a prompt. */
+  /** Returns the status without a prompt. Android reports `blocked` only from `requestCamera`. */
   checkCamera(): Promise<CameraPermission>;
   requestCamera(): Promise<CameraPermission>;
   openSettings(): Promise<void>;
@@ -21,7 +21,7 @@ export interface ImageFile {
   heightPx: number;
 }
 
-/** Rows from top to bottom, four bytes per pixel, no padding. */
+/** Rows from top to bottom, four bytes per pixel, no padding. Alpha carries no information. */
 export interface RgbaImage {
   widthPx: number;
   heightPx: number;

@@ -1,0 +1,2 @@
+// three's CommonJS entry, which @react-three/fiber loads, calls this Node function on import.
+process.emitWarning = () => {};
