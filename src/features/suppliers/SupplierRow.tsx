@@ -1,0 +1,115 @@
+import { memo, type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { Toggle } from '../../components/Toggle';
+import { i18n } from '../../locales/i18n';
+import { radii, spacing } from '../../theme';
+import { useWindowLayout } from '../../theme/useWindowLayout';
+import { CatalogPicture } from '../sync/CatalogPicture';
+import type { OfflineDownload } from '../sync/files/pinnedFrameRepository';
+import { OfflineDownloadControl } from './OfflineDownloadControl';
+import type { SupplierSummary } from './supplierRepository';
+import { isInView } from './supplierViews';
+
+export const THUMBNAIL_SIZE = { width: 92, height: 60 } as const;
+
+function describeSupplier(supplier: SupplierSummary): string {
+  const { isActive, frameCount, tryOnFrameCount, shortlistItemCount } = supplier;
+  const parts = isActive
+    ? [
+        i18n.t('suppliers.frameCount', { count: frameCount }),
+        frameCount > 0 && i18n.t('suppliers.tryOnCount', { count: tryOnFrameCount }),
+      ]
+    : [i18n.t('suppliers.inactive')];
+  const shortlistPart =
+    shortlistItemCount > 0 && i18n.t('suppliers.shortlistCount', { count: shortlistItemCount });
+  return [...parts, shortlistPart].filter(Boolean).join(' · ');
+}
+
+interface SupplierRowProps {
+  supplier: SupplierSummary;
+  download: OfflineDownload | undefined;
+  onToggle(supplier: SupplierSummary, isEnabled: boolean): void;
+  onNewSupplierShown(supplierId: string): void;
+}
+
+export const SupplierRow = memo(function SupplierRowContent({
+  supplier,
+  download,
+  onToggle,
+  onNewSupplierShown,
+}: SupplierRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { isCompact } = useWindowLayout();
+  const { id, name, isNew } = supplier;
+  const isOffered = isInView(supplier, 'enabled');
+
+  useEffect(() => {
+    if (isNew) {
+      onNewSupplierShown(id);
+    }
+  }, [id, isNew, onNewSupplierShown]);
+
+  const downloadControl = isOffered && supplier.frameCount > 0 && (
+    <OfflineDownloadControl supplierId={id} name={name} download={download} />
+  );
+  return (
+    <View style={styles.row}>
+      <View style={[styles.mainLine, isCompact && styles.compactMainLine]}>
+        <CatalogPicture
+          url={supplier.thumbnailUrl}
+          isGreyed={!isOffered}
+          placeholderIcon="glasses-outline"
+          style={[styles.thumbnail, isCompact && styles.compactThumbnail]}
+        />
+        <View style={styles.texts}>
+          <View style={styles.nameLine}>
+            <Text
+              variant="subheading"
+              colour={isOffered ? 'text' : 'secondaryText'}
+              style={styles.name}
+            >
+              {name}
+            </Text>
+            {isNew && <Tag label={t('suppliers.new')} tone="information" />}
+          </View>
+          <Text variant="caption" colour="secondaryText">
+            {describeSupplier(supplier)}
+          </Text>
+        </View>
+        {!isCompact && <View style={styles.inlineDownload}>{downloadControl}</View>}
+        <Toggle
+          // A recycled cell would otherwise animate from the previous supplier's state.
+          key={id}
+          label={name}
+          isOn={isOffered}
+          isDisabled={!supplier.isActive}
+          onChange={isEnabled => onToggle(supplier, isEnabled)}
+        />
+      </View>
+      {isCompact && downloadControl && (
+        <View style={styles.stackedDownload}>{downloadControl}</View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+  mainLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingRight: spacing.sm,
+  },
+  compactMainLine: { gap: spacing.md, paddingRight: 0 },
+  thumbnail: { ...THUMBNAIL_SIZE, borderRadius: radii.sm },
+  compactThumbnail: { width: 64, height: 48 },
+  texts: { flex: 1, gap: 2 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flexShrink: 1 },
+  inlineDownload: { marginRight: spacing.lg },
+  stackedDownload: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,6 @@
+import type { FileCache } from './files/FileCache';
+import { useSyncServices } from './SyncContext';
+
+export function useFileCache(): FileCache {
+  return useSyncServices().fileCache;
+}

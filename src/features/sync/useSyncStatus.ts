@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { useToast } from '../../components/Toast';
+import { useAccount } from '../../store/Account';
+import { useAccountSelector } from '../../store/hooks';
+import { useSyncServices } from './SyncContext';
+import type { FailureReason, SyncState } from './syncSlice';
+
+export interface SyncStatus {
+  isSyncing: boolean;
+  /** The device has no connection, or the last sync did not reach the server. */
+  isOffline: boolean;
+  /** What keeps the catalog or its files from being current. */
+  problem: FailureReason | null;
+  /** Whether a sync has ever finished. Frames can be readable before that. */
+  hasSynced: boolean;
+  lastSyncAt: string | null;
+  /** Starts a sync, and shows a toast if it fails. */
+  syncNow(): void;
+}
+
+function getProblem({ isConnected, failure, isStorageFull }: SyncState): FailureReason | null {
+  if (!isConnected) {
+    return 'offline';
+  }
+  return failure ?? (isStorageFull ? 'storageFull' : null);
+}
+
+export function useSyncStatus(): SyncStatus {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { closeSignal } = useAccount();
+  const { requestSync } = useSyncServices();
+  const { isSyncing, problem, lastSyncAt } = useAccountSelector(
+    ({ sync }) => ({
+      isSyncing: sync.isSyncing,
+      problem: getProblem(sync),
+      lastSyncAt: sync.lastSyncAt,
+    }),
+    shallowEqual,
+  );
+
+  async function syncNow(): Promise<void> {
+    const failure = await requestSync();
+    if (failure && !closeSignal.aborted) {
+      showToast({ message: t(`sync.failure.${failure}`), isError: true });
+    }
+  }
+
+  return {
+    isSyncing,
+    isOffline: problem === 'offline',
+    problem,
+    hasSynced: lastSyncAt !== null,
+    lastSyncAt,
+    syncNow: () => void syncNow(),
+  };
+}
