@@ -4,7 +4,12 @@ import type { RgbaImage } from '../../../platform/media';
 import type { FaceAnchors, PhotoAngle, PixelPoint } from '../clientPhoto';
 import { NOSE_BRIDGE_INDEX, TEMPLE_INDICES } from './canonicalFace';
 import { findFaceRegions, isSameFace } from './findFaceRegions';
-import { findLandmarks, getLandmarkPixel, getLandmarkRegion } from './findLandmarks';
+import {
+  findLandmarks,
+  getLandmarkPixel,
+  getLandmarkRegion,
+  refineLandmarks,
+} from './findLandmarks';
 import { findPupils } from './findPupils';
 import type { Similarity } from './fitSimilarity';
 import { fitCanonicalFace, getHeadRotation, getLandmark, projectToPixel } from './headPose';
@@ -84,8 +89,7 @@ export async function detectFace(
   for (const tileFraction of TILE_FRACTIONS) {
     const candidates = await findFaceRegions(detector, image, tileFraction);
     const [largest, ...others] = await confirmFaces(landmarkModel, image, candidates);
-    // The crop around the first landmarks is better centred than the detector's box.
-    const landmarks = largest && (await findLandmarks(landmarkModel, image, largest));
+    const landmarks = largest && (await refineLandmarks(landmarkModel, image, largest));
     if (landmarks) {
       const minSizePx = MIN_RELATIVE_FACE_SIZE * largest.sizePx;
       const hasOtherFaces = others.some(face => face.sizePx >= minSizePx);

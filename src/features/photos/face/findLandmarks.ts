@@ -3,13 +3,22 @@ import type { TensorModel } from '../../../platform/faceModels';
 import type { RgbaImage } from '../../../platform/media';
 import type { PixelPoint } from '../clientPhoto';
 import { EYE_CORNER_INDICES } from './canonicalFace';
-import { getLineAngle, getRegionPoint, sampleRegion, type SquareRegion } from './squareRegion';
+import {
+  getDistance,
+  getLineAngle,
+  getRegionPoint,
+  sampleRegion,
+  type SquareRegion,
+} from './squareRegion';
 
 const INPUT_SIZE = 192;
 /** The model expects a margin of a quarter of the face on each side. */
 const CROP_SCALE = 1.5;
 /** A logit of 0 is a probability of 0.5. */
 const MIN_PRESENCE_LOGIT = 0;
+const MAX_REFINEMENT_COUNT = 3;
+/** The change in position or size, as a fraction of the face, below which a crop is final. */
+const CONVERGENCE_TOLERANCE = 0.05;
 
 export function getLandmarkPixel(landmarks: readonly number[], index: number): PixelPoint {
   return [landmarks[3 * index], landmarks[3 * index + 1]];
@@ -55,4 +64,28 @@ export async function findLandmarks(
     );
   }
   return landmarks;
+}
+
+/**
+ * Repeats `findLandmarks` on a crop around its last result until the crop stops moving. The model
+ * is most accurate on a centred face, and the detector's box is coarse for a small one.
+ */
+export async function refineLandmarks(
+  model: TensorModel,
+  image: RgbaImage,
+  faceRegion: SquareRegion,
+  remainingCount = MAX_REFINEMENT_COUNT,
+): Promise<number[] | null> {
+  const landmarks = await findLandmarks(model, image, faceRegion);
+  if (!landmarks || remainingCount === 1) {
+    return landmarks;
+  }
+  const nextRegion = getLandmarkRegion(landmarks);
+  const changePx = Math.max(
+    getDistance(faceRegion.centre, nextRegion.centre),
+    Math.abs(faceRegion.sizePx - nextRegion.sizePx),
+  );
+  return changePx < CONVERGENCE_TOLERANCE * faceRegion.sizePx
+    ? landmarks
+    : refineLandmarks(model, image, nextRegion, remainingCount - 1);
 }

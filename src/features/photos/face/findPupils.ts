@@ -1,4 +1,4 @@
-import { MathUtils } from 'three';
+import { MathUtils, Vector2 } from 'three';
 import type { RgbaImage } from '../../../platform/media';
 import type { PixelPoint } from '../clientPhoto';
 import { EYE_CONTOUR_INDICES } from './canonicalFace';
@@ -10,8 +10,9 @@ import { getRegionPoint, sampleRegion, type SquareRegion } from './squareRegion'
 // on the photo's resolution or roll. The lengths below without a unit are in patch cells.
 const CELLS_PER_MM = 3;
 const MAX_SHIFT = 4 * CELLS_PER_MM;
-const IRIS_RADII_MM = [5, 5.33, 5.67, 6, 6.33, 6.67];
-const PATCH_CENTRE = MAX_SHIFT + 7 * CELLS_PER_MM + 1;
+/** Relative to an average adult's face, so a child's iris is at the top of the range. */
+const IRIS_RADII_MM = [5, 5.33, 5.67, 6, 6.33, 6.67, 7, 7.33];
+const PATCH_CENTRE = MAX_SHIFT + Math.ceil(Math.max(...IRIS_RADII_MM) * CELLS_PER_MM) + 1;
 const PATCH_SIZE = 2 * PATCH_CENTRE + 1;
 const SEARCH_SIZE = 2 * MAX_SHIFT + 1;
 
@@ -30,13 +31,17 @@ interface ArcSample {
   normalY: number;
 }
 
-/** The edge strength at each candidate centre for one iris size, and the index of the highest. */
-interface ScoreMap {
-  scores: Float32Array;
-  peakIndex: number;
+/** The edge strength at each candidate centre of each eye, and the pair of centres that is best. */
+interface IrisMatch {
+  eyeScores: Float32Array[];
+  peakIndices: number[];
+  score: number;
 }
 
-/** Sobel gradients of the brightness of `region`. */
+/**
+ * Sobel gradients of the brightness of `region`, shortened to the square root of their length so
+ * that one bright reflection cannot outweigh a whole arc.
+ */
 function computeGradients(image: RgbaImage, region: SquareRegion): Gradients {
   const rgb = sampleRegion(image, region, PATCH_SIZE);
   const brightness = new Float32Array(PATCH_SIZE * PATCH_SIZE);
@@ -50,8 +55,11 @@ function computeGradients(image: RgbaImage, region: SquareRegion): Gradients {
     const below = index + PATCH_SIZE;
     const falling = brightness[below + 1] - brightness[above - 1];
     const rising = brightness[above + 1] - brightness[below - 1];
-    x[index] = 2 * (brightness[index + 1] - brightness[index - 1]) + falling + rising;
-    y[index] = 2 * (brightness[below] - brightness[above]) + falling - rising;
+    const slopeX = 2 * (brightness[index + 1] - brightness[index - 1]) + falling + rising;
+    const slopeY = 2 * (brightness[below] - brightness[above]) + falling - rising;
+    const weight = (slopeX * slopeX + slopeY * slopeY + Number.EPSILON) ** -0.25;
+    x[index] = slopeX * weight;
+    y[index] = slopeY * weight;
   }
   return { x, y };
 }
@@ -62,51 +70,90 @@ function createArc(radiusX: number, radiusY: number): ArcSample[] {
     const cos = Math.cos(angleRad);
     const sin = Math.sin(angleRad);
     const column = Math.sign(radiusX) * Math.round(Math.abs(radiusX) * cos);
+    const normal = new Vector2(cos / radiusX, sin / radiusY).normalize();
     return {
       indexOffset: Math.round(radiusY * sin) * PATCH_SIZE + column,
-      normalX: Math.sign(radiusX) * cos,
-      normalY: sin,
+      normalX: normal.x,
+      normalY: normal.y,
     };
   });
 }
 
-function scoreArc({ x, y }: Gradients, centreIndex: number, arc: ArcSample[]): number {
-  let score = 0;
-  for (let sampleIndex = 0; sampleIndex < arc.length; sampleIndex++) {
-    const { indexOffset, normalX, normalY } = arc[sampleIndex];
-    const index = centreIndex + indexOffset;
-    score += x[index] * normalX + y[index] * normalY;
-  }
-  return score;
-}
-
-function scoreCentres(gradients: Gradients, radiusX: number, radiusY: number): ScoreMap {
-  const leftArc = createArc(-radiusX, radiusY);
-  const rightArc = createArc(radiusX, radiusY);
+/**
+ * Scores `arc` at every candidate centre. It rewards edges that follow the arc and penalises those
+ * that cross it, such as lids and lashes.
+ */
+function scoreArc({ x, y }: Gradients, arc: ArcSample[]): Float32Array {
   const scores = new Float32Array(SEARCH_SIZE * SEARCH_SIZE);
-  let peakIndex = MAX_SHIFT * SEARCH_SIZE + MAX_SHIFT;
   const firstCell = PATCH_CENTRE - MAX_SHIFT;
-  for (let row = 0; row < SEARCH_SIZE; row++) {
-    for (let column = 0; column < SEARCH_SIZE; column++) {
-      const centreIndex = (firstCell + row) * PATCH_SIZE + firstCell + column;
-      const scoreIndex = row * SEARCH_SIZE + column;
-      scores[scoreIndex] =
-        scoreArc(gradients, centreIndex, leftArc) + scoreArc(gradients, centreIndex, rightArc);
-      if (scores[scoreIndex] > scores[peakIndex]) {
-        peakIndex = scoreIndex;
+  for (const { indexOffset, normalX, normalY } of arc) {
+    for (let row = 0; row < SEARCH_SIZE; row++) {
+      const rowStart = (firstCell + row) * PATCH_SIZE + firstCell + indexOffset;
+      for (let column = 0; column < SEARCH_SIZE; column++) {
+        const slopeX = x[rowStart + column];
+        const slopeY = y[rowStart + column];
+        const tangential = slopeX * normalY - slopeY * normalX;
+        scores[row * SEARCH_SIZE + column] +=
+          slopeX * normalX + slopeY * normalY - (tangential < 0 ? -tangential : tangential);
       }
     }
   }
-  return { scores, peakIndex };
+  return scores;
 }
 
-/** The position of a parabola's vertex, from -0.5 to 0.5, relative to the highest of its samples. */
+/**
+ * In a turned head the iris is an ellipse, or still a circle if the client looks at the camera.
+ * Each centre therefore takes its best width between the two.
+ */
+function scoreCentres(gradients: Gradients, radius: number, yawDeg: number): Float32Array {
+  const minRadiusX = radius * Math.cos(MathUtils.degToRad(yawDeg));
+  const leftScores = scoreArc(gradients, createArc(-minRadiusX, radius));
+  const rightScores = scoreArc(gradients, createArc(minRadiusX, radius));
+  const scores = new Float32Array(leftScores.length).fill(-Infinity);
+  for (let index = 0; index < scores.length; index++) {
+    const column = index % SEARCH_SIZE;
+    const maxWidening = Math.min(radius - minRadiusX, column, SEARCH_SIZE - 1 - column);
+    for (let widening = 0; widening <= maxWidening; widening++) {
+      const score = leftScores[index - widening] + rightScores[index + widening];
+      scores[index] = Math.max(scores[index], score);
+    }
+  }
+  return scores;
+}
+
+/** Returns the index of the highest score in each row. */
+function findRowPeaks(scores: Float32Array): number[] {
+  return Array.from({ length: SEARCH_SIZE }, (_, row) => {
+    const rowScores = scores.subarray(row * SEARCH_SIZE, (row + 1) * SEARCH_SIZE);
+    return row * SEARCH_SIZE + rowScores.indexOf(Math.max(...rowScores));
+  });
+}
+
+/** The eyes look up and down together, so a pair loses score with its difference in height. */
+function matchIrises(eyeScores: Float32Array[]): IrisMatch {
+  const [leftScores, rightScores] = eyeScores;
+  const [leftPeaks, rightPeaks] = eyeScores.map(findRowPeaks);
+  let best: IrisMatch = { eyeScores, peakIndices: [], score: -Infinity };
+  for (const [leftRow, leftIndex] of leftPeaks.entries()) {
+    for (const [rightRow, rightIndex] of rightPeaks.entries()) {
+      const edgeScore = leftScores[leftIndex] + rightScores[rightIndex];
+      const penalty = ((leftRow - rightRow) / SEARCH_SIZE) ** 2;
+      const score = edgeScore - penalty * Math.abs(edgeScore);
+      if (score > best.score) {
+        best = { eyeScores, peakIndices: [leftIndex, rightIndex], score };
+      }
+    }
+  }
+  return best;
+}
+
+/** The position of a parabola's vertex, from -0.5 to 0.5, relative to its middle sample. */
 function interpolatePeak(before: number, peak: number, after: number): number {
   const curvature = before - 2 * peak + after;
-  return curvature < 0 ? (before - after) / (2 * curvature) : 0;
+  return curvature < 0 ? MathUtils.clamp((before - after) / (2 * curvature), -0.5, 0.5) : 0;
 }
 
-function locatePeak({ scores, peakIndex }: ScoreMap, region: SquareRegion): PixelPoint {
+function locatePeak(scores: Float32Array, peakIndex: number, region: SquareRegion): PixelPoint {
   const cells = [peakIndex % SEARCH_SIZE, Math.floor(peakIndex / SEARCH_SIZE)];
   const [u, v] = [1, SEARCH_SIZE].map((stride, axis) => {
     const isInterior = cells[axis] > 0 && cells[axis] < SEARCH_SIZE - 1;
@@ -116,10 +163,6 @@ function locatePeak({ scores, peakIndex }: ScoreMap, region: SquareRegion): Pixe
     return 0.5 + (cells[axis] + fraction - MAX_SHIFT) / PATCH_SIZE;
   });
   return getRegionPoint(region, u, v);
-}
-
-function sumPeakScores(scoreMaps: ScoreMap[]): number {
-  return scoreMaps.reduce((sum, { scores, peakIndex }) => sum + scores[peakIndex], 0);
 }
 
 /**
@@ -138,13 +181,14 @@ export function findPupils(
     angleRad: -MathUtils.degToRad(rollDeg),
   }));
   const eyeGradients = regions.map(region => computeGradients(image, region));
-  const foreshortening = Math.cos(MathUtils.degToRad(yawDeg));
 
-  const [leftScores, rightScores] = IRIS_RADII_MM.map(radiusMm => {
-    const radius = radiusMm * CELLS_PER_MM;
-    return eyeGradients.map(gradients => scoreCentres(gradients, radius * foreshortening, radius));
-  }).reduce((best, candidate) =>
-    sumPeakScores(candidate) > sumPeakScores(best) ? candidate : best,
+  const { eyeScores, peakIndices } = IRIS_RADII_MM.map(radiusMm =>
+    matchIrises(
+      eyeGradients.map(gradients => scoreCentres(gradients, radiusMm * CELLS_PER_MM, yawDeg)),
+    ),
+  ).reduce((best, match) => (match.score > best.score ? match : best));
+  const [left, right] = regions.map((region, eye) =>
+    locatePeak(eyeScores[eye], peakIndices[eye], region),
   );
-  return [locatePeak(leftScores, regions[0]), locatePeak(rightScores, regions[1])];
+  return [left, right];
 }
