@@ -8,6 +8,7 @@ import {
   countMatches,
   getCatalogOverview,
   getCatalogPage,
+  getCurrencyExponent,
   getVisibleFrame,
   listCurrencies,
   setStockFlag,
@@ -43,6 +44,10 @@ const catalogApi = localApi.injectEndpoints({
       queryFn: createQueryFn(({ database }) => listCurrencies(database)),
       providesTags: ['Catalog'],
     }),
+    getCurrencyExponent: build.query<number | null, string>({
+      queryFn: createQueryFn(({ database }, currency) => getCurrencyExponent(database, currency)),
+      providesTags: ['Catalog'],
+    }),
     getFrame: build.query<CatalogFrame | null, string>({
       queryFn: createQueryFn(({ database }, frameId) => getVisibleFrame(database, frameId)),
       providesTags: ['Catalog'],
@@ -60,6 +65,7 @@ export const {
   useGetCatalogCurrenciesQuery,
   useGetCatalogOverviewQuery,
   useGetCatalogPageQuery,
+  useGetCurrencyExponentQuery,
   useGetFrameQuery,
   useGetMatchCountQuery,
   useGetOptionCountsQuery,

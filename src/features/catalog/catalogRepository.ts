@@ -11,6 +11,8 @@ export interface CatalogPageRequest {
 }
 
 export interface CatalogPage {
+  /** The query that this page answers. */
+  query: CatalogQuery;
   frames: CatalogFrame[];
   /** The number of matches on all pages. */
   total: number;
@@ -19,6 +21,8 @@ export interface CatalogPage {
 export interface VisibleSupplier {
   id: string;
   name: string;
+  searchName: string;
+  frameCount: number;
 }
 
 export interface CatalogOverview {
@@ -71,7 +75,7 @@ export async function getCatalogPage(
 ): Promise<CatalogPage> {
   const total = await countMatches(executor, query);
   if (total <= offset) {
-    return { frames: [], total };
+    return { query, frames: [], total };
   }
   const source =
     query.sort.order === 'name' && total >= NAME_INDEX_MIN_MATCHES
@@ -87,7 +91,7 @@ export async function getCatalogPage(
      ) ORDER BY ${order.sql}`,
     [...condition.parameters, ...order.parameters, limit, offset, ...order.parameters],
   );
-  return { frames: rows.map(parseFrameRow), total };
+  return { query, frames: rows.map(parseFrameRow), total };
 }
 
 /** Returns null unless the frame exists and is visible. */
@@ -104,7 +108,8 @@ export async function getVisibleFrame(
 
 export async function getCatalogOverview(executor: SqlExecutor): Promise<CatalogOverview> {
   const suppliers = await executor.selectRows<VisibleSupplier>(
-    `SELECT id, name FROM suppliers WHERE ${getVisibilitySql('id')} ORDER BY searchName, id`,
+    `SELECT id, name, searchName, frameCount FROM suppliers
+     WHERE ${getVisibilitySql('id')} ORDER BY searchName, id`,
   );
   const [row] = await executor.selectRows<{ hasFrames: number; hasVisibleFrames: number }>(
     `SELECT EXISTS (SELECT 1 FROM frames) AS hasFrames,
@@ -124,6 +129,19 @@ export async function listCurrencies(executor: SqlExecutor): Promise<string[]> {
      GROUP BY currency ORDER BY count(*) DESC, currency`,
   );
   return rows.map(row => row.currency);
+}
+
+/** Returns the number of decimals that frames use for `currency`, or null if none is in it. */
+export async function getCurrencyExponent(
+  executor: SqlExecutor,
+  currency: string,
+): Promise<number | null> {
+  const row = await executor.selectRow<{ currencyExponent: number }>(
+    `SELECT currencyExponent FROM frames
+     WHERE rowid = (SELECT rowid FROM frames WHERE currency = ? LIMIT 1)`,
+    [currency],
+  );
+  return row?.currencyExponent ?? null;
 }
 
 export function setStockFlag(

@@ -1,0 +1,117 @@
+import { type ReactElement, useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { LoadFailure } from '../../components/StateMessage';
+import type { RouteProps } from '../../navigation/routes';
+import { useAccountDispatch, useAccountSelector } from '../../store/hooks';
+import { spacing } from '../../theme';
+import { useWindowLayout } from '../../theme/useWindowLayout';
+import { CatalogHeaderActions } from '../client-mode/CatalogHeaderActions';
+import { selectIsClientMode } from '../client-mode/modeSlice';
+import { useSyncStatus } from '../sync/useSyncStatus';
+import { useGetCatalogOverviewQuery, useGetCatalogPageQuery } from './catalogEndpoints';
+import { filterSlice } from './filterSlice';
+import { CatalogNotices } from './grid/CatalogNotices';
+import { CatalogToolbar } from './grid/CatalogToolbar';
+import { NoMatches, NoVisibleFrames } from './grid/EmptyCatalog';
+import { FrameGrid } from './grid/FrameGrid';
+import { type OpenResult, PAGE_SIZE, PlaceholderRows } from './grid/FrameRow';
+import { useCatalogQuery } from './useCatalogQuery';
+
+const PLACEHOLDER_ROW_COUNT = 4;
+
+export function CatalogScreen({ navigation }: RouteProps<'Catalog'>): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAccountDispatch();
+  const { gutter } = useWindowLayout();
+  const isClientMode = useAccountSelector(selectIsClientMode);
+  const { isSyncing } = useSyncStatus();
+  const query = useCatalogQuery();
+  const overviewResult = useGetCatalogOverviewQuery();
+  const pageResult = useGetCatalogPageQuery({ query, offset: 0, limit: PAGE_SIZE });
+  const { data: overview } = overviewResult;
+  // `data` keeps the previous query's page until the next one loads, so the grid never blinks.
+  const { data: firstPage } = pageResult;
+
+  useEffect(() => {
+    if (overview) {
+      dispatch(filterSlice.actions.visibleSuppliersLoaded(overview.suppliers.map(({ id }) => id)));
+    }
+  }, [dispatch, overview]);
+
+  const openResult = useCallback<OpenResult>(
+    (selection, resultIndex) => {
+      dispatch(filterSlice.actions.resultOpened(resultIndex));
+      navigation.navigate('FrameDetail', selection);
+    },
+    [dispatch, navigation],
+  );
+
+  function reload(): void {
+    void overviewResult.refetch();
+    void pageResult.refetch();
+  }
+
+  function renderContent(): ReactElement {
+    if (overviewResult.isError || pageResult.isError) {
+      return <LoadFailure onRetry={reload} />;
+    }
+    if (!overview || !firstPage || (isSyncing && !overview.hasFrames)) {
+      return (
+        <View style={[styles.placeholder, { paddingHorizontal: gutter }]}>
+          <PlaceholderRows rowCount={PLACEHOLDER_ROW_COUNT} />
+        </View>
+      );
+    }
+    if (firstPage.total > 0) {
+      // The key returns the grid to the top for a new query, but not after a catalog change.
+      return (
+        <FrameGrid
+          key={JSON.stringify(firstPage.query)}
+          query={firstPage.query}
+          total={firstPage.total}
+          onOpen={openResult}
+        />
+      );
+    }
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyState}>
+        {overview.hasVisibleFrames ? (
+          <NoMatches query={firstPage.query} />
+        ) : (
+          <NoVisibleFrames
+            overview={overview}
+            onChooseSuppliers={() => navigation.navigate('VendorSettings')}
+          />
+        )}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <Screen background="screen">
+      <ScreenHeader
+        title={t('catalog.title')}
+        onBack={isClientMode ? undefined : navigation.goBack}
+      >
+        <CatalogHeaderActions />
+      </ScreenHeader>
+      {overview?.hasVisibleFrames !== false && (
+        <CatalogToolbar
+          query={query}
+          suppliers={overview?.suppliers ?? []}
+          total={firstPage?.total}
+        />
+      )}
+      <CatalogNotices />
+      {renderContent()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1, overflow: 'hidden', paddingTop: spacing.sm },
+  emptyState: { flexGrow: 1 },
+});

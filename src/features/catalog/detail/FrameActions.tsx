@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { FrameVariant } from '../../../api/types';
+import { ActionBar } from '../../../components/ActionBar';
+import { Button } from '../../../components/Button';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Text } from '../../../components/Text';
+import type { RouteNavigation } from '../../../navigation/routes';
+import { useAccountSelector } from '../../../store/hooks';
+import { spacing } from '../../../theme';
+import { useWindowLayout } from '../../../theme/useWindowLayout';
+import { selectIsClientMode } from '../../client-mode/modeSlice';
+import { useActiveClient } from '../../clients/useActiveClient';
+import { ShortlistButton } from '../../shortlist/ShortlistButton';
+import type { CatalogFrame } from '../catalogFrame';
+
+interface FrameActionsProps {
+  frame: CatalogFrame;
+  variant: FrameVariant;
+}
+
+/** Tells staff what try-on still needs and leads there. */
+function TryOnPrerequisiteDialog({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RouteNavigation>();
+  const client = useActiveClient();
+  const prerequisite = client ? 'needsPhotos' : 'needsClient';
+
+  function openPrerequisite(): void {
+    onClose();
+    if (client) {
+      navigation.navigate('PhotoCapture', { clientId: client.id });
+    } else {
+      navigation.popTo('ClientList');
+    }
+  }
+
+  return (
+    <ConfirmDialog
+      icon={client ? 'camera-outline' : 'person-outline'}
+      title={t(`catalog.detail.${prerequisite}Title`)}
+      message={t(`catalog.detail.${prerequisite}Message`, { firstName: client?.firstName })}
+      confirmLabel={t(client ? 'catalog.detail.takePhotos' : 'catalog.detail.chooseClient')}
+      onConfirm={openPrerequisite}
+      onCancel={onClose}
+    />
+  );
+}
+
+/** "Try on" and the shortlist or favourite button. A guest in client mode gets neither. */
+export function FrameActions({ frame, variant }: FrameActionsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RouteNavigation>();
+  const { hasTwoPanes, isCompact } = useWindowLayout();
+  const isClientMode = useAccountSelector(selectIsClientMode);
+  const client = useActiveClient();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  if (isClientMode && !client) {
+    return null;
+  }
+
+  // Photos would not help a frame without a model. Try-On opens and says so.
+  const canOpenTryOn = frame.modelUrl === null || Boolean(client?.photos.front);
+  const needsStaff = isClientMode && !canOpenTryOn;
+
+  function startTryOn(): void {
+    if (canOpenTryOn) {
+      navigation.navigate('TryOn', { frameId: frame.id, variantId: variant.id });
+    } else {
+      setIsDialogOpen(true);
+    }
+  }
+
+  const buttonStyle = !hasTwoPanes && (isCompact ? styles.compactButton : styles.rowButton);
+  const actions = (
+    <View style={[styles.actions, !hasTwoPanes && styles.rowButton]}>
+      {needsStaff && (
+        <Text variant="caption" colour="secondaryText" isCentred>
+          {t('catalog.detail.askForPhotos')}
+        </Text>
+      )}
+      <View style={[styles.actions, !hasTwoPanes && styles.row]}>
+        <Button
+          label={t('catalog.detail.tryOn')}
+          icon="scan-outline"
+          size="large"
+          isDisabled={needsStaff}
+          onPress={startTryOn}
+          style={buttonStyle}
+        />
+        <ShortlistButton frame={frame} variant={variant} style={buttonStyle} />
+      </View>
+      {isDialogOpen && <TryOnPrerequisiteDialog onClose={() => setIsDialogOpen(false)} />}
+    </View>
+  );
+  return hasTwoPanes ? actions : <ActionBar>{actions}</ActionBar>;
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.md },
+  row: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  rowButton: { flex: 1 },
+  compactButton: { flexGrow: 1 },
+});
