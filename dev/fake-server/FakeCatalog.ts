@@ -6,6 +6,8 @@ export interface CatalogContent {
   frames?: Frame[];
 }
 
+export type FileExtension = 'jpg' | 'png' | 'glb';
+
 interface FrameRow {
   frame: Frame;
   isRemoved: boolean;
@@ -63,7 +65,7 @@ export class FakeCatalog {
   }
 
   /** Stores a file and returns its server-relative URL. */
-  addFile(content: Uint8Array | string, extension: 'jpg' | 'png' | 'glb'): string {
+  addFile(content: Uint8Array | string, extension: FileExtension): string {
     const url = `/files/${createHash('sha256').update(content).digest('hex')}.${extension}`;
     this.files.set(url, Buffer.from(content));
     return url;
