@@ -15,6 +15,8 @@ interface ConfirmationProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Swaps the two buttons. */
+  isConfirmFirst?: boolean;
   isBusy?: boolean;
   error?: string;
   onConfirm(): void;
@@ -31,6 +33,7 @@ export function Confirmation({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  isConfirmFirst = false,
   isBusy = false,
   error,
   onConfirm,
@@ -48,7 +51,7 @@ export function Confirmation({
       />
       {children}
       <FieldError message={error} />
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, isConfirmFirst && styles.swapped]}>
         <Button
           label={cancelLabel ?? t('common.cancel')}
           variant="outlined"
@@ -79,5 +82,6 @@ export function ConfirmDialog(props: ConfirmationProps): ReactElement {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.md },
+  swapped: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
   button: { flexGrow: 1, flexBasis: 170 },
 });

@@ -8,6 +8,8 @@ import { Text } from './Text';
 
 interface ScreenHeaderProps {
   title?: string;
+  /** Small capitals above the title. */
+  overline?: string;
   subtitle?: string;
   onBack?(): void;
   /** Actions at the trailing edge. */
@@ -16,6 +18,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  overline,
   subtitle,
   onBack,
   children,
@@ -26,6 +29,11 @@ export function ScreenHeader({
     <View style={[styles.header, isCompact && styles.compact, { paddingHorizontal: gutter }]}>
       {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
       <View style={styles.titles}>
+        {overline && (
+          <Text variant="overline" colour="secondaryText" numberOfLines={1}>
+            {overline}
+          </Text>
+        )}
         {title && (
           <Text role="heading" variant={isCompact ? 'heading' : 'title'} numberOfLines={2}>
             {title}

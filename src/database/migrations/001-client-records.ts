@@ -1,5 +1,5 @@
 export const createClientRecords = `
-  -- One row, written when setup completes. Each account has its own database.
+  -- One row, written by setup. Each account has its own database.
   CREATE TABLE retailer (
     authUserId TEXT PRIMARY KEY,
     storeName TEXT NOT NULL,

@@ -1,0 +1,142 @@
+import type { SqlExecutor } from '../../database/Database';
+import type { Account } from '../../store/Account';
+import { formatSizeLabel } from '../catalog/catalogFrame';
+import { getUnavailableReasonSql } from '../catalog/visibility';
+import { removeUnreferencedFiles, saveClientFiles } from '../clients/clientFiles';
+import { recordVisit } from '../clients/clientRepository';
+import type {
+  ShortlistAddition,
+  ShortlistItem,
+  SnapshotAddition,
+  SnapshotDetails,
+} from './shortlistItem';
+
+interface ItemRow extends Omit<ShortlistItem, 'snapshot' | 'favourite'> {
+  snapshotPath: string | null;
+  snapshotDetails: string | null;
+  favourite: number;
+}
+
+const ID_LIST_SQL = 'id IN (SELECT value FROM json_each(?))';
+
+function toItem({ snapshotPath, snapshotDetails, favourite, ...item }: ItemRow): ShortlistItem {
+  const snapshot =
+    snapshotPath === null || snapshotDetails === null
+      ? null
+      : { ...(JSON.parse(snapshotDetails) as SnapshotDetails), filePath: snapshotPath };
+  return { ...item, snapshot, favourite: favourite === 1 };
+}
+
+/** Returns the items in the order they were added. A withdrawn colour counts as discontinued. */
+export async function getShortlist(
+  database: SqlExecutor,
+  clientId: string,
+): Promise<ShortlistItem[]> {
+  const rows = await database.selectRows<ItemRow>(
+    `SELECT items.id, frameId, variantId, supplierName, items.modelName, items.code, colourName,
+       sizeLabel, snapshotPath, snapshotDetails, favourite,
+       variant.value ->> 'thumbnailUrl' AS thumbnailUrl,
+       coalesce(
+         ${getUnavailableReasonSql('items.frameId', 'items.supplierId')},
+         iif(variant.value IS NULL, 'discontinued', NULL)
+       ) AS unavailableReason
+     FROM shortlist_items AS items
+     LEFT JOIN frames ON frames.id = items.frameId
+     LEFT JOIN json_each(frames.variants) AS variant ON variant.value ->> 'id' = items.variantId
+     WHERE clientId = ?
+     ORDER BY items.rowid`,
+    [clientId],
+  );
+  return rows.map(toItem);
+}
+
+function insertItem(
+  transaction: SqlExecutor,
+  itemId: string,
+  { clientId, frame, variant, source }: ShortlistAddition,
+): Promise<void> {
+  return transaction.execute(
+    `INSERT INTO shortlist_items (id, clientId, frameId, variantId, supplierId, supplierName,
+       modelName, code, colourName, sizeLabel, source, favourite, createdAt)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, 0, ?)`,
+    [
+      itemId,
+      clientId,
+      frame.id,
+      variant.id,
+      frame.supplierId,
+      frame.supplierName,
+      frame.modelName,
+      frame.code,
+      variant.colourName,
+      formatSizeLabel(frame),
+      source,
+      new Date().toISOString(),
+    ],
+  );
+}
+
+/** Returns the id of the item that takes `addition`, which is inserted if none qualifies. */
+async function findOrInsertItem(
+  { services }: Account,
+  transaction: SqlExecutor,
+  addition: ShortlistAddition,
+  reuse: 'anyItem' | 'itemWithoutSnapshot',
+): Promise<string> {
+  const { clientId, variant, source } = addition;
+  const existingItem = await transaction.selectRow<{ id: string }>(
+    `SELECT id FROM shortlist_items
+     WHERE clientId = ? AND variantId = ? AND (? OR snapshotPath IS NULL) ORDER BY rowid`,
+    [clientId, variant.id, Number(reuse === 'anyItem')],
+  );
+  const itemId = existingItem?.id ?? services.crypto.createUuid();
+  if (!existingItem) {
+    await insertItem(transaction, itemId, addition);
+  }
+  if (source === 'client') {
+    await transaction.execute('UPDATE shortlist_items SET favourite = 1 WHERE id = ?', [itemId]);
+  }
+  await recordVisit(transaction, clientId);
+  return itemId;
+}
+
+/** Adding the same frame and colour twice makes one item. */
+export async function addToShortlist(account: Account, addition: ShortlistAddition): Promise<void> {
+  await account.database.runTransaction(transaction =>
+    findOrInsertItem(account, transaction, addition, 'anyItem'),
+  );
+}
+
+/** Fills the item for this frame and colour if it has no snapshot, and otherwise adds another. */
+export function saveSnapshot(account: Account, addition: SnapshotAddition): Promise<void> {
+  return saveClientFiles(account, [addition.snapshotUri], async (transaction, [path]) => {
+    const itemId = await findOrInsertItem(account, transaction, addition, 'itemWithoutSnapshot');
+    await transaction.execute(
+      'UPDATE shortlist_items SET snapshotPath = ?, snapshotDetails = ? WHERE id = ?',
+      [path, JSON.stringify(addition.details), itemId],
+    );
+  });
+}
+
+export async function removeShortlistItems(account: Account, itemIds: string[]): Promise<void> {
+  await account.database.execute(`DELETE FROM shortlist_items WHERE ${ID_LIST_SQL}`, [
+    JSON.stringify(itemIds),
+  ]);
+  await removeUnreferencedFiles(account);
+}
+
+/** Deletes only the items that the client added and that have no snapshot. */
+export function removeFavourites({ database }: Account, itemIds: string[]): Promise<void> {
+  const parameters = [JSON.stringify(itemIds)];
+  return database.runTransaction(async transaction => {
+    await transaction.execute(
+      `DELETE FROM shortlist_items
+       WHERE ${ID_LIST_SQL} AND source = 'client' AND snapshotPath IS NULL`,
+      parameters,
+    );
+    await transaction.execute(
+      `UPDATE shortlist_items SET favourite = 0 WHERE ${ID_LIST_SQL}`,
+      parameters,
+    );
+  });
+}
