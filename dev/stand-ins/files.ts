@@ -16,6 +16,7 @@ async function fetchBytes({
   try {
     const response = await fetch(url, {
       headers,
+      redirect: 'manual',
       signal: AbortSignal.any([signal, timeoutController.signal]),
     });
     const reader = response.body?.getReader();

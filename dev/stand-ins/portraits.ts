@@ -1,7 +1,5 @@
 /** The files in dev/portraits, without their `.jpg` extension. */
-export const PORTRAIT_NAMES = ['woman-front', 'woman-side', 'man-front', 'man-side'] as const;
-
-export type PortraitName = (typeof PORTRAIT_NAMES)[number];
+export type PortraitName = 'woman-front' | 'woman-side' | 'man-front' | 'man-side';
 
 /** The same person from the other angle: what a camera stand-in shows after each photo. */
 export const OTHER_ANGLE: Record<PortraitName, PortraitName> = {
