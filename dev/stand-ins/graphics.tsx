@@ -1,0 +1,66 @@
+import { Canvas } from '@react-three/fiber';
+import type { ReactElement } from 'react';
+import { type Texture, TextureLoader, WebGLRenderer, type WebGLRenderTarget } from 'three';
+import {
+  type EncodedImage,
+  type GraphicsCanvasProps,
+  type GraphicsService,
+  SNAPSHOT_JPEG_QUALITY,
+} from '../../src/platform/graphics';
+import { restrictToExpoGl } from './graphicsLimits';
+
+/** Like an Android tablet's context, this one has no multisampling. */
+export function createRestrictedRenderer({ canvas }: { canvas: EventTarget }): WebGLRenderer {
+  const context = (canvas as HTMLCanvasElement).getContext('webgl2', { antialias: false });
+  if (!context) {
+    throw new Error('The browser has no WebGL 2 context');
+  }
+  return new WebGLRenderer({ canvas: context.canvas, context: restrictToExpoGl(context) });
+}
+
+function GraphicsCanvas(props: GraphicsCanvasProps): ReactElement {
+  return (
+    <Canvas
+      {...props}
+      gl={createRestrictedRenderer}
+      dpr={window.devicePixelRatio}
+      style={{ pointerEvents: 'none' }}
+    />
+  );
+}
+
+function loadTexture(uri: string): Promise<Texture> {
+  return new TextureLoader().loadAsync(uri);
+}
+
+async function decodeTexture({ bytes }: EncodedImage): Promise<Texture> {
+  const uri = URL.createObjectURL(new Blob([bytes]));
+  try {
+    return await loadTexture(uri);
+  } finally {
+    URL.revokeObjectURL(uri);
+  }
+}
+
+async function captureSnapshot(
+  renderer: WebGLRenderer,
+  target: WebGLRenderTarget,
+): Promise<string> {
+  const { width, height } = target;
+  const image = new ImageData(width, height);
+  renderer.readRenderTargetPixels(target, 0, 0, width, height, new Uint8Array(image.data.buffer));
+  const canvas = new OffscreenCanvas(width, height);
+  // GL rows run from bottom to top.
+  const uprightImage = await createImageBitmap(image, { imageOrientation: 'flipY' });
+  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(uprightImage);
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: SNAPSHOT_JPEG_QUALITY });
+  return URL.createObjectURL(jpeg);
+}
+
+/** WebGL in place of expo-gl. A snapshot's URI is a `blob:` URL. */
+export const graphicsService: GraphicsService = {
+  Canvas: GraphicsCanvas,
+  loadTexture,
+  decodeTexture,
+  captureSnapshot,
+};
