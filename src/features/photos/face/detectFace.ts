@@ -78,6 +78,11 @@ function measureFace(image: RgbaImage, landmarks: number[], hasOtherFaces: boole
   };
 }
 
+/** Starts loading before the first photo. `detectFace` repeats a failed load and reports it. */
+export function preloadFaceModels(faceModels: FaceModelService): void {
+  void Promise.allSettled([faceModels.loadModel('detector'), faceModels.loadModel('landmarks')]);
+}
+
 /** Measures the largest face in `image`. Returns null when there is none. */
 export async function detectFace(
   faceModels: FaceModelService,

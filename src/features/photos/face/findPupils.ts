@@ -1,9 +1,8 @@
 import { MathUtils, Vector2 } from 'three';
 import type { RgbaImage } from '../../../platform/media';
 import type { PixelPoint } from '../clientPhoto';
-import { EYE_CONTOUR_INDICES } from './canonicalFace';
-import { computeCentroid, type Similarity } from './fitSimilarity';
-import { getHeadRotation, getLandmark, projectToPixel } from './headPose';
+import type { Similarity } from './fitSimilarity';
+import { getEyeCentres, getHeadRotation } from './headPose';
 import { getRegionPoint, sampleRegion, type SquareRegion } from './squareRegion';
 
 // Each eye is resampled to a level patch of fixed scale, so the cost and the search do not depend
@@ -175,8 +174,8 @@ export function findPupils(
   faceFit: Similarity,
 ): [PixelPoint, PixelPoint] {
   const { yawDeg, rollDeg } = getHeadRotation(faceFit.rotation);
-  const regions = EYE_CONTOUR_INDICES.map(indices => ({
-    centre: projectToPixel(computeCentroid(indices.map(index => getLandmark(landmarks, index)))),
+  const regions = getEyeCentres(landmarks).map(centre => ({
+    centre,
     sizePx: (PATCH_SIZE / CELLS_PER_MM) * faceFit.scale,
     angleRad: -MathUtils.degToRad(rollDeg),
   }));

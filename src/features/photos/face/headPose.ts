@@ -1,7 +1,7 @@
 import { Euler, MathUtils, type Quaternion, Vector3 } from 'three';
 import type { PixelPoint } from '../clientPhoto';
-import { canonicalVertices, RIGID_LANDMARK_INDICES } from './canonicalFace';
-import { fitSimilarity, type Similarity } from './fitSimilarity';
+import { canonicalVertices, EYE_CONTOUR_INDICES, RIGID_LANDMARK_INDICES } from './canonicalFace';
+import { computeCentroid, fitSimilarity, type Similarity } from './fitSimilarity';
 
 export interface HeadRotation {
   /** Positive when the face turns toward image-left. */
@@ -19,6 +19,13 @@ export function getLandmark(landmarks: readonly number[], index: number): Vector
 
 export function projectToPixel(viewPoint: Vector3): PixelPoint {
   return [viewPoint.x, -viewPoint.y];
+}
+
+/** The middle of each eye's contour, image-left first. It is about 2 mm from the pupil. */
+export function getEyeCentres(landmarks: readonly number[]): PixelPoint[] {
+  return EYE_CONTOUR_INDICES.map(indices =>
+    projectToPixel(computeCentroid(indices.map(index => getLandmark(landmarks, index)))),
+  );
 }
 
 /** Maps the canonical face to view space, so `scale` is in pixels per canonical millimetre. */
