@@ -26,8 +26,8 @@ export const createSyncState = `
   CREATE TABLE cached_files (
     url TEXT PRIMARY KEY,
     sizeBytes INTEGER NOT NULL,
-    -- Epoch milliseconds. 0 for a file that was never viewed.
-    lastViewedAt INTEGER NOT NULL DEFAULT 0,
+    -- Epoch milliseconds. The download counts as the first view.
+    lastViewedAt INTEGER NOT NULL,
     -- Whether the last eviction found the file in a shortlist or an offline download.
     isPinned INTEGER NOT NULL DEFAULT 0
   ) WITHOUT ROWID;

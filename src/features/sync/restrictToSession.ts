@@ -12,16 +12,15 @@ function revokeOnAbort<Service extends object>(service: Service, signal: AbortSi
 }
 
 /**
- * Returns `account` with a database, file service and server access that throw once the session has
+ * Returns `account` with a database, file service and HTTP client that throw once the session has
  * ended. Background work must not recreate what "Delete all local data" is about to remove.
  */
 export function restrictToSession(account: Account): Account {
-  const { database, http, authorization, services, closeSignal } = account;
+  const { database, http, services, closeSignal } = account;
   return {
     ...account,
     database: revokeOnAbort(database, closeSignal),
     http: revokeOnAbort(http, closeSignal),
-    authorization: revokeOnAbort(authorization, closeSignal),
     services: { ...services, files: revokeOnAbort(services.files, closeSignal) },
   };
 }

@@ -104,17 +104,7 @@ export class FileCache {
   /** Removes unpinned files, least recently viewed first, until `targetBytes` of them are left. */
   evictFiles(targetBytes = this.getMaxBytes() * (1 - EVICTION_SHARE)): Promise<void> {
     this.unpinnedBytes = 0;
-    const eviction = this.lastEviction.then(async () => {
-      const { database, services } = this.account;
-      await this.saveViews();
-      const { evictedUrls, remainingBytes } = await planEviction(database, targetBytes);
-      this.unpinnedBytes += remainingBytes;
-      for (const url of evictedUrls) {
-        this.viewTimesByUrl.delete(url);
-        await services.files.remove(this.getPath(url));
-        await deleteCachedFile(database, url);
-      }
-    });
+    const eviction = this.lastEviction.then(() => this.runEviction(targetBytes));
     this.lastEviction = eviction.catch(() => undefined);
     return eviction;
   }
@@ -135,6 +125,22 @@ export class FileCache {
     const urls = [...this.unsavedViewUrls];
     this.unsavedViewUrls.clear();
     await recordViews(this.account.database, urls, Date.now());
+  }
+
+  private async runEviction(targetBytes: number): Promise<void> {
+    const { database, services } = this.account;
+    await this.saveViews();
+    const startTime = Date.now();
+    const { evictedUrls, remainingBytes } = await planEviction(database, targetBytes);
+    this.unpinnedBytes += remainingBytes;
+    for (const url of evictedUrls) {
+      const isInUse = (this.viewTimesByUrl.get(url) ?? 0) > startTime;
+      if (!isInUse) {
+        this.viewTimesByUrl.delete(url);
+        await services.files.remove(this.getPath(url));
+        await deleteCachedFile(database, url);
+      }
+    }
   }
 
   /** Runs before the session's first download. A killed process leaves partial files behind. */

@@ -28,8 +28,8 @@ export function insertCachedFile(
   sizeBytes: number,
 ): Promise<void> {
   return executor.execute(
-    'INSERT INTO cached_files (url, sizeBytes) VALUES (?, ?) ON CONFLICT DO NOTHING',
-    [url, sizeBytes],
+    'INSERT OR REPLACE INTO cached_files (url, sizeBytes, lastViewedAt) VALUES (?, ?, ?)',
+    [url, sizeBytes, Date.now()],
   );
 }
 
