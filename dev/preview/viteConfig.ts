@@ -19,7 +19,7 @@ const workletsPlugin: Plugin = {
     filter: {
       id: {
         include: /\.[jt]sx?$/,
-        exclude: /node_modules\/(?!@gorhom\/|react-native-reanimated\/)/,
+        exclude: /node_modules\/(?!@gorhom\/)/,
       },
       code: /worklet|react-native-reanimated|react-native-gesture-handler/,
     },
@@ -51,6 +51,7 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
   const bundlerOptions = {
     // The icon library uses expo-font only if it is present.
     external: ['expo-font'],
+    checks: { moduleLevelDirective: false, bundlerTimings: false },
     moduleTypes: { '.js': 'jsx' as const },
   };
   return {
