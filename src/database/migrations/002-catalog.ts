@@ -20,7 +20,8 @@ export const createCatalog = `
     attributeCode INTEGER NOT NULL,
     colourMask INTEGER NOT NULL,
     lowestPrice REAL,
-    -- JSON [[colour bit, price], ...]. NULL when all variants have the same price.
+    highestPrice REAL,
+    -- JSON {"<colour bit>:<variant index>": price}. NULL when all variants have the same price.
     variantPrices TEXT,
 
     modelName TEXT NOT NULL,
@@ -44,15 +45,15 @@ export const createCatalog = `
 
   -- Each index covers every filter and sort column, so only the rows of one page are read.
   CREATE INDEX frames_by_supplier ON frames (
-    supplierId, lensWidthMm, bridgeMm, templeMm, colourMask, lowestPrice, currency,
+    supplierId, lensWidthMm, bridgeMm, templeMm, colourMask, lowestPrice, highestPrice, currency,
     attributeCode, variantPrices, searchText
   );
   CREATE INDEX frames_by_attributes ON frames (
-    attributeCode, lensWidthMm, bridgeMm, templeMm, colourMask, lowestPrice, currency,
+    attributeCode, lensWidthMm, bridgeMm, templeMm, colourMask, lowestPrice, highestPrice, currency,
     supplierId, variantPrices, searchText
   );
   CREATE INDEX frames_by_name ON frames (
-    searchText, lensWidthMm, bridgeMm, templeMm, colourMask, lowestPrice, currency,
+    searchText, lensWidthMm, bridgeMm, templeMm, colourMask, lowestPrice, highestPrice, currency,
     attributeCode, supplierId, variantPrices
   );
 

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../../database/Database';
 import type { CatalogCriteria, CatalogQuery } from './catalogFilter';
 import type { CatalogFrame } from './catalogFrame';
-import { getMatchCondition, getMatchOrder, getMatchSource } from './frameMatchSql';
+import { getMatchCondition, getMatchOrder, getMatchSource, INDEXED_COLUMNS } from './frameMatchSql';
 import { getVisibilitySql } from './visibility';
 
 export interface CatalogPageRequest {
@@ -39,8 +39,13 @@ interface FrameRow extends Omit<CatalogFrame, 'imageUrls' | 'variants' | 'isInSt
   isInStore: number;
 }
 
-/** From this many matches, walking the name index fills a page sooner than sorting them does. */
-const NAME_INDEX_MIN_MATCHES = 1500;
+interface PageKeys {
+  rowIds: number[];
+  total: number;
+}
+
+/** Below this many matches, one pass over an index can both count and sort them. */
+const SINGLE_PASS_LIMIT = 1000;
 
 const FRAME_COLUMNS = `id, supplierId, modelName, code, type, gender, shape, material, rimType,
   lensWidthMm, bridgeMm, templeMm, priceMinor, currency, currencyExponent, modelUrl, updatedAt,
@@ -69,29 +74,61 @@ export async function countMatches(
   return total;
 }
 
-export async function getCatalogPage(
+/** Returns the first page in one pass, or null if there are too many matches for that. */
+async function findSinglePassKeys(
+  executor: SqlExecutor,
+  { query, limit }: CatalogPageRequest,
+): Promise<PageKeys | null> {
+  const condition = getMatchCondition(query);
+  const order = getMatchOrder(query);
+  const rows = await executor.selectRows<{ rowid: number; total: number }>(
+    `WITH matches AS MATERIALIZED (
+       SELECT ${INDEXED_COLUMNS} FROM ${getMatchSource(query.filter)}
+       WHERE ${condition.sql} LIMIT ${SINGLE_PASS_LIMIT}
+     )
+     SELECT rowid, (SELECT count(*) FROM matches) AS total FROM matches
+     ORDER BY ${order.sql} LIMIT ?`,
+    [...condition.parameters, ...order.parameters, limit],
+  );
+  const total = rows.at(0)?.total ?? 0;
+  return total < SINGLE_PASS_LIMIT ? { rowIds: rows.map(row => row.rowid), total } : null;
+}
+
+async function getTwoPassKeys(
   executor: SqlExecutor,
   { query, offset, limit }: CatalogPageRequest,
-): Promise<CatalogPage> {
+): Promise<PageKeys> {
   const total = await countMatches(executor, query);
-  if (total <= offset) {
-    return { query, frames: [], total };
-  }
+  // With many matches, walking the name index fills a page sooner than sorting them does.
   const source =
-    query.sort.order === 'name' && total >= NAME_INDEX_MIN_MATCHES
+    query.sort.order === 'name' && total >= SINGLE_PASS_LIMIT
       ? 'frames INDEXED BY frames_by_name'
       : getMatchSource(query.filter);
   const condition = getMatchCondition(query);
   const order = getMatchOrder(query);
-  // The inner query reads only an index. The outer one reads the full rows of this page.
-  const rows = await executor.selectRows<FrameRow>(
-    `SELECT ${FRAME_COLUMNS} FROM frames WHERE frames.rowid IN (
-       SELECT frames.rowid FROM ${source} WHERE ${condition.sql}
-       ORDER BY ${order.sql} LIMIT ? OFFSET ?
-     ) ORDER BY ${order.sql}`,
-    [...condition.parameters, ...order.parameters, limit, offset, ...order.parameters],
+  const rows = await executor.selectRows<{ rowid: number }>(
+    `SELECT rowid FROM ${source} WHERE ${condition.sql} ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
+    [...condition.parameters, ...order.parameters, limit, offset],
   );
-  return { query, frames: rows.map(parseFrameRow), total };
+  return { rowIds: rows.map(row => row.rowid), total };
+}
+
+export async function getCatalogPage(
+  executor: SqlExecutor,
+  request: CatalogPageRequest,
+): Promise<CatalogPage> {
+  const { rowIds, total } =
+    (request.offset === 0 ? await findSinglePassKeys(executor, request) : null) ??
+    (await getTwoPassKeys(executor, request));
+  // A sync or a toggle can run between the statements, so this one checks visibility again.
+  const rows = await executor.selectRows<FrameRow>(
+    `SELECT ${FRAME_COLUMNS}
+     FROM (SELECT key AS position, value AS frameRowId FROM json_each(?))
+     CROSS JOIN frames ON frames.rowid = frameRowId
+     WHERE ${getVisibilitySql('+supplierId')} ORDER BY position`,
+    [JSON.stringify(rowIds)],
+  );
+  return { query: request.query, frames: rows.map(parseFrameRow), total };
 }
 
 /** Returns null unless the frame exists and is visible. */

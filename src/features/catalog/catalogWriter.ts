@@ -22,16 +22,21 @@ function getSearchText({ modelName, code }: Frame): string {
   return `${normalizeSearchText(modelName)}\t${codes}`;
 }
 
+function getHighestPrice(frame: Frame): number | null {
+  const pricesMinor = frame.variants.map(variant => variant.priceMinor ?? 0);
+  return frame.priceMinor === null ? null : toMajorUnits(Math.max(...pricesMinor), frame);
+}
+
+/** SQLite reads the keys and values of a flat object several times faster than nested arrays. */
 function getVariantPrices(frame: Frame): string | null {
   if (!hasVaryingPrices(frame)) {
     return null;
   }
-  return JSON.stringify(
-    frame.variants.map(({ colourFamily, priceMinor }) => [
-      encodeColours([colourFamily]),
-      toMajorUnits(priceMinor, frame),
-    ]),
-  );
+  const entries = frame.variants.map(({ colourFamily, priceMinor }, index) => [
+    `${encodeColours([colourFamily])}:${index}`,
+    toMajorUnits(priceMinor, frame),
+  ]);
+  return JSON.stringify(Object.fromEntries(entries));
 }
 
 const SUPPLIER_COLUMNS: ColumnGetters<Supplier> = {
@@ -50,6 +55,7 @@ const FRAME_COLUMNS: ColumnGetters<Frame> = {
   attributeCode: encodeAttributes,
   colourMask: frame => encodeColours(frame.variants.map(variant => variant.colourFamily)),
   lowestPrice: frame => toMajorUnits(frame.priceMinor, frame),
+  highestPrice: getHighestPrice,
   variantPrices: getVariantPrices,
   modelName: frame => frame.modelName,
   code: frame => frame.code,
@@ -82,10 +88,14 @@ async function upsertRows<Item>(
   const assignments = names.filter(name => name !== 'id').map(name => `${name} = excluded.${name}`);
   for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT) {
     const batch = items.slice(start, start + ROWS_PER_STATEMENT);
+    const parameters: SqlValue[] = [];
+    for (const item of batch) {
+      parameters.push(...getters.map(getValue => getValue(item)));
+    }
     await executor.execute(
       `INSERT INTO ${table} (${names.join()}) VALUES ${batch.map(() => placeholders).join()}
        ON CONFLICT (id) DO UPDATE SET ${assignments.join()}, isStale = 0`,
-      batch.flatMap(item => getters.map(getValue => getValue(item))),
+      parameters,
     );
   }
 }

@@ -69,8 +69,8 @@ export function listAttributeCodes(selection: AttributeSelection): number[] {
 
 /** Returns an integer with one bit set for each distinct value of `families`. */
 export function encodeColours(families: readonly ColourFamily[]): number {
-  return COLOUR_FAMILIES.reduce(
-    (mask, family, index) => (families.includes(family) ? mask + 2 ** index : mask),
+  return [...new Set(families)].reduce(
+    (mask, family) => mask + 2 ** COLOUR_FAMILIES.indexOf(family),
     0,
   );
 }

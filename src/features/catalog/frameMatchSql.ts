@@ -16,9 +16,16 @@ export interface SqlFragment {
   parameters: SqlValue[];
 }
 
-/** The order of the `frames_by_name` index. It is total, so pages never overlap. */
-const NAME_ORDER = `searchText, lensWidthMm, bridgeMm, templeMm, colourMask, lowestPrice, currency,
-  attributeCode, supplierId, variantPrices, frames.rowid`;
+/** The columns of `frames_by_name`, in its order. Every sort reads only these. */
+export const INDEXED_COLUMNS = `searchText, lensWidthMm, bridgeMm, templeMm, colourMask, lowestPrice,
+  highestPrice, currency, attributeCode, supplierId, variantPrices, rowid`;
+
+/** `rowid` makes this order total, so pages never overlap. */
+const NAME_ORDER = INDEXED_COLUMNS;
+
+/** The two parts of an entry of `json_each(variantPrices)`. */
+const ENTRY_COLOUR_BIT = 'CAST(key AS INTEGER)';
+const ENTRY_PRICE = 'value';
 
 function createFragment(sql: string, ...parameters: SqlValue[]): SqlFragment {
   return { sql, parameters };
@@ -48,29 +55,35 @@ function getColourConditions(column: string, { colourFamily }: CatalogFilter): S
 
 /** The lowest price among the variants that pass the colour and price conditions. */
 function getMatchedPrice(filter: CatalogFilter): SqlFragment {
-  const variantCondition = joinConditions([
-    ...getColourConditions('(value ->> 0)', filter),
-    ...getRangeConditions('value ->> 1', filter.price),
+  const { min } = filter.price;
+  const entryCondition = joinConditions([
+    ...getColourConditions(ENTRY_COLOUR_BIT, filter),
+    ...getRangeConditions(ENTRY_PRICE, { min, max: null }),
   ]);
-  if (!variantCondition.sql) {
+  if (!entryCondition.sql) {
     return createFragment('lowestPrice');
   }
+  // Reading the JSON is slow, so it is skipped wherever the cheapest variant must match.
+  const cheapestMatches = filter.colourFamily.length
+    ? createFragment('variantPrices IS NULL')
+    : createFragment('variantPrices IS NULL OR lowestPrice >= ?', min);
   return createFragment(
-    `iif(variantPrices IS NULL, lowestPrice,
-      (SELECT min(value ->> 1) FROM json_each(variantPrices) WHERE ${variantCondition.sql}))`,
-    ...variantCondition.parameters,
+    `iif(${cheapestMatches.sql}, lowestPrice,
+      (SELECT min(${ENTRY_PRICE}) FROM json_each(variantPrices) WHERE ${entryCondition.sql}))`,
+    ...cheapestMatches.parameters,
+    ...entryCondition.parameters,
   );
 }
 
-/** The colour mask of the variants that pass the price condition. */
+/** The colour mask of the variants that pass the price condition, for a frame that passes it. */
 export function getMatchedColourMask({ price }: CatalogFilter): SqlFragment {
-  const { sql, parameters } = joinConditions(getRangeConditions('value ->> 1', price));
+  const { sql, parameters } = joinConditions(getRangeConditions(ENTRY_PRICE, price));
   if (!sql) {
     return createFragment('colourMask');
   }
   return createFragment(
     `iif(variantPrices IS NULL, colourMask,
-      (SELECT sum(DISTINCT value ->> 0) FROM json_each(variantPrices) WHERE ${sql}))`,
+      (SELECT sum(DISTINCT ${ENTRY_COLOUR_BIT}) FROM json_each(variantPrices) WHERE ${sql}))`,
     ...parameters,
   );
 }
@@ -79,24 +92,26 @@ function getPriceConditions({ filter, storeCurrency }: CatalogCriteria): SqlFrag
   if (!isRangeBounded(filter.price)) {
     return [];
   }
-  const matchedPrice = getMatchedPrice(filter);
   const { min, max } = filter.price;
+  const matchedPrice = getMatchedPrice(filter);
   return [
-    // No variant costs less than lowestPrice, so this rejects most frames without reading JSON.
+    ...getRangeConditions('highestPrice', { min, max: null }),
     ...getRangeConditions('lowestPrice', { min: null, max }),
+    createFragment('currency = ?', storeCurrency),
     createFragment(
-      `${matchedPrice.sql} BETWEEN ? AND ?`,
+      `${matchedPrice.sql} <= ?`,
       ...matchedPrice.parameters,
-      min ?? 0,
       max ?? Number.MAX_SAFE_INTEGER,
     ),
-    createFragment('currency = ?', storeCurrency),
   ];
 }
 
 function getSearchCondition(term: string): SqlFragment {
+  const namedSuppliers = 'SELECT id FROM suppliers WHERE instr(searchName, ?)';
+  // EXISTS runs once. It spares each frame the list lookup when no supplier name has the term.
   return createFragment(
-    `(instr(searchText, ?) OR supplierId IN (SELECT id FROM suppliers WHERE instr(searchName, ?)))`,
+    `(instr(searchText, ?) OR (EXISTS (${namedSuppliers}) AND +supplierId IN (${namedSuppliers})))`,
+    term,
     term,
     term,
   );
@@ -119,7 +134,7 @@ export function getMatchCondition(criteria: CatalogCriteria): SqlFragment {
     ...(filter.isInStore
       ? [
           createFragment(
-            'frames.rowid IN (SELECT rowid FROM frames WHERE id IN (SELECT frameId FROM stock_flags))',
+            'rowid IN (SELECT rowid FROM frames WHERE id IN (SELECT frameId FROM stock_flags))',
           ),
         ]
       : []),
@@ -139,7 +154,7 @@ export function getMatchSource(filter: CatalogFilter): string {
     : 'frames INDEXED BY frames_by_supplier';
 }
 
-/** Returns the ORDER BY terms. Prices in different currencies are never compared. */
+/** Returns the ORDER BY terms. Prices sort within each currency, the store's first. */
 export function getMatchOrder({ sort, filter, storeCurrency }: CatalogQuery): SqlFragment {
   switch (sort.order) {
     case 'name':
@@ -149,9 +164,7 @@ export function getMatchOrder({ sort, filter, storeCurrency }: CatalogQuery): Sq
     case 'price': {
       const price = getMatchedPrice(filter);
       return createFragment(
-        `CASE WHEN ${price.sql} IS NULL THEN NULL WHEN currency = ? THEN '' ELSE currency END
-           NULLS LAST, ${price.sql}, ${NAME_ORDER}`,
-        ...price.parameters,
+        `iif(currency = ?, '', currency) NULLS LAST, ${price.sql} NULLS LAST, ${NAME_ORDER}`,
         storeCurrency,
         ...price.parameters,
       );

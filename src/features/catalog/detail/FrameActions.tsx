@@ -7,6 +7,7 @@ import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Text } from '../../../components/Text';
+import { useToast } from '../../../components/Toast';
 import type { RouteNavigation } from '../../../navigation/routes';
 import { useAccountSelector } from '../../../store/hooks';
 import { spacing } from '../../../theme';
@@ -56,20 +57,24 @@ export function FrameActions({ frame, variant }: FrameActionsProps): ReactElemen
   const { hasTwoPanes, isCompact } = useWindowLayout();
   const isClientMode = useAccountSelector(selectIsClientMode);
   const client = useActiveClient();
+  const showToast = useToast();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   if (isClientMode && !client) {
     return null;
   }
 
+  const hasModel = frame.modelUrl !== null;
   // Photos would not help a frame without a model. Try-On opens and says so.
-  const canOpenTryOn = frame.modelUrl === null || Boolean(client?.photos.front);
+  const canOpenTryOn = client !== null && (!hasModel || client.photos.front !== null);
   const needsStaff = isClientMode && !canOpenTryOn;
 
   function startTryOn(): void {
     if (canOpenTryOn) {
       navigation.navigate('TryOn', { frameId: frame.id, variantId: variant.id });
-    } else {
+    } else if (hasModel) {
       setIsDialogOpen(true);
+    } else {
+      showToast({ message: t('tryOn.problems.noModel.title'), isError: true });
     }
   }
 

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconRow } from '../../../components/IconRow';
-import { useToast } from '../../../components/Toast';
 import { Toggle } from '../../../components/Toggle';
 import { useAccountSelector } from '../../../store/hooks';
-import { describeSaveError } from '../../../store/localApi';
+import { useSaveFeedback } from '../../../store/useSaveFeedback';
 import { selectIsClientMode } from '../../client-mode/modeSlice';
 import { useSetStockFlagMutation } from '../catalogEndpoints';
 import type { CatalogFrame } from '../catalogFrame';
@@ -12,15 +11,12 @@ import type { CatalogFrame } from '../catalogFrame';
 /** A switch for staff, and plain text in client mode. */
 export function StockRow({ frame }: { frame: CatalogFrame }): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const reportSave = useSaveFeedback();
   const isClientMode = useAccountSelector(selectIsClientMode);
   const [setStockFlag] = useSetStockFlagMutation();
 
-  async function saveStockFlag(isInStore: boolean): Promise<void> {
-    const { error } = await setStockFlag({ frameId: frame.id, isInStore });
-    if (error) {
-      showToast({ message: describeSaveError(error), isError: true });
-    }
+  function saveStockFlag(isInStore: boolean): void {
+    void reportSave(setStockFlag({ frameId: frame.id, isInStore }));
   }
 
   if (isClientMode) {
