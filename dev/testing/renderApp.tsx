@@ -99,9 +99,10 @@ export function findHeading(name: string | RegExp): ReturnType<typeof screen.fin
   return screen.findByRole('heading', { name });
 }
 
-/** Waits for the enabled control named `name`, then presses it. */
+/** Waits for an enabled control named `name`. Of several it presses the last: a dialog's. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  fireEvent.press(controls[controls.length - 1]);
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

@@ -54,7 +54,12 @@ export function IconRow({
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <Touchable feedback="dim" onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      aria-label={[label, title, description].filter(Boolean).join(', ')}
+      feedback="dim"
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
       <Icon name="chevron-forward" size={18} colour="secondaryText" />
     </Touchable>

@@ -36,8 +36,8 @@ function BrandGradient(): ReactElement {
 function PictureRow({ sources }: { sources: number[] }): ReactElement {
   return (
     <View aria-hidden style={styles.pictureRow}>
-      {sources.map(source => (
-        <View key={source} style={styles.pictureTile}>
+      {sources.map((source, index) => (
+        <View key={index} style={styles.pictureTile}>
           <Image source={source} style={styles.picture} />
         </View>
       ))}

@@ -31,7 +31,7 @@ export function StoreNameDialog({ details, onClose }: StoreNameDialogProps): Rea
   return (
     <ConfirmDialog
       icon="storefront-outline"
-      title={t('settings.storeName')}
+      title={t('settings.renameStore')}
       confirmLabel={t('common.save')}
       isBusy={isLoading}
       error={error && describeSaveError(error)}
@@ -42,7 +42,6 @@ export function StoreNameDialog({ details, onClose }: StoreNameDialogProps): Rea
         control={control}
         name="storeName"
         label={t('settings.storeName')}
-        isLabelHidden
         autoFocus
         autoCapitalize="words"
         enterKeyHint="done"
