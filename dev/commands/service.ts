@@ -38,30 +38,27 @@ export function startService(options: ServiceOptions): Service {
   let handleLine = (line: string): unknown => startupLines.push(line);
   const subprocess = execa(executable, commandArguments, {
     cwd: directory,
-    env: environment,
+    env: { ...process.env, ...environment },
     stdin: 'ignore',
     buffer: false,
   });
   for (const stream of [subprocess.stdout, subprocess.stderr].filter(output => output !== null)) {
     createInterface(stream).on('line', line => handleLine(line));
   }
-  let exitDescription: string | null = null;
-  const exit = subprocess
-    .then(
-      () => `${name} stopped.`,
-      (error: Error) => `${name} stopped. ${error.message}`,
-    )
-    .then(description => (exitDescription = description));
+  const exit = subprocess.then(
+    () => `${name} stopped.`,
+    (error: Error) => `${name} stopped. ${error.message}`,
+  );
 
   return {
     async waitUntilReady() {
       const deadline = Date.now() + START_TIMEOUT_MS;
       while (!(await isHealthy(healthUrl))) {
+        const exitDescription = await Promise.race([exit, sleep(POLL_INTERVAL_MS)]);
         if (exitDescription || Date.now() > deadline) {
           const cause = exitDescription ?? `${name} did not answer at ${healthUrl}.`;
           throw new UsageError([...startupLines, cause].join('\n'));
         }
-        await sleep(POLL_INTERVAL_MS);
       }
     },
     waitUntilExit: () => exit,

@@ -31,7 +31,7 @@ export async function runFlask(
 ): Promise<string> {
   const { stdout } = await execa(getServerExecutable('flask'), commandArguments, {
     cwd: SERVER_DIRECTORY,
-    env: { ...settings },
+    env: { ...process.env, ...settings },
     input,
   });
   return stdout;
@@ -46,7 +46,7 @@ export async function manageDatabase(
   const scriptPath = join(__dirname, 'manage_database.py');
   const result = await execa(getServerExecutable('python'), [scriptPath, ...commandArguments], {
     cwd: SERVER_DIRECTORY,
-    env: { ...settings, PYTHONPATH: SERVER_DIRECTORY },
+    env: { ...process.env, ...settings, PYTHONPATH: SERVER_DIRECTORY },
     stdout,
     reject: false,
   });

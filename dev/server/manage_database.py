@@ -63,7 +63,9 @@ def run_flask_command(app: Flask, *arguments: str, stdin: str | None = None) -> 
 
 
 def list_names(app: Flask, command_group: str) -> set[str]:
-    return {line.split("\t")[0] for line in run_flask_command(app, command_group, "list").split("\n")}
+    return {
+        line.split("\t")[0] for line in run_flask_command(app, command_group, "list").split("\n")
+    }
 
 
 def hash_demo_catalog() -> str:
@@ -74,7 +76,7 @@ def hash_demo_catalog() -> str:
 
 
 def load_demo_catalog(app: Flask) -> None:
-    """Import the suppliers that are missing, or all if the catalog or the asset directory is new."""
+    """Import the suppliers that are missing, or all for a new catalog or asset directory."""
     hash_path = Path(app.config["ASSET_DIRECTORY"]) / f".demo-catalog-{get_database_name()}"
     catalog_hash = hash_demo_catalog()
     is_current = hash_path.exists() and hash_path.read_text() == catalog_hash

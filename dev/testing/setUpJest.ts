@@ -5,3 +5,11 @@ const FLASH_LIST_UPDATE = /An update to (ForwardRef\(FlashList\)|ViewHolderColle
 
 // A test that expects a message replaces the method: jest.spyOn(console, 'error').mockImplementation().
 failOnConsole({ silenceMessage: message => FLASH_LIST_UPDATE.test(message) });
+
+// Jest loads CommonJS, and three's CommonJS entry announces its deprecation in every test file.
+const { emitWarning } = process;
+process.emitWarning = (warning: string | Error, ...details: unknown[]): void => {
+  if (!String(warning).startsWith('`require("three")` is deprecated')) {
+    Reflect.apply(emitWarning, process, [warning, ...details]);
+  }
+};

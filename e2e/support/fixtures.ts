@@ -14,7 +14,6 @@ interface TestFixtures {
 /** Each test has a new browser profile, which is a tablet with nothing on it. */
 export const test = base.extend<TestFixtures, { backend: Backend }>({
   backend: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide, { workerIndex }) => {
       const backend = await startBackend(workerIndex);
       await provide(backend);
