@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from pathlib import Path
 
 import click
+import jwt
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
 
@@ -38,7 +39,7 @@ def load_settings(environment: Mapping[str, str]) -> dict[str, object]:
             "hide_parameters": True,
             "connect_args": {"connect_timeout": 3},
         },
-        "JWT_SECRET_KEY": environment["JWT_SECRET_KEY"],
+        "JWT_SECRET_KEY": jwt.Key.load(environment["JWT_SECRET_KEY"], "HS256"),
         # A token expires through its row in auth_sessions, which each use renews.
         "JWT_ACCESS_TOKEN_EXPIRES": False,
         # An instance whose clock is behind must accept a token that another just issued.

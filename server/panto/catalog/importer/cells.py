@@ -13,6 +13,7 @@ from panto.text import has_invalid_character
 
 # Zero-width characters, direction marks, the soft hyphen and the byte order mark.
 INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+FULL_WIDTH_TO_ASCII = {code + 0xFEE0: code for code in range(0x21, 0x7F)}
 # Exports write ="0204" or '0204 so that spreadsheets keep the leading zero.
 PROTECTED_TEXT = re.compile(r"=\"([^\"]*)\"|'(\d[^']*)")
 SPREADSHEET_ERROR = re.compile(r"#(REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|SPILL!|N/A|#+)")
@@ -52,9 +53,10 @@ class Sheet(NamedTuple):
 
 
 def clean_text(text: str) -> str:
-    """Return `text` trimmed, with single spaces and without invisible characters."""
+    """Return `text` trimmed, with single spaces, ASCII digits and no invisible characters."""
     if not text.isascii():
         text = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text))
+        text = text.translate(FULL_WIDTH_TO_ASCII)
     return " ".join(text.split())
 
 

@@ -31,7 +31,9 @@ COLOUR_WORDS = {
     Colour(ColourFamily.GREY, "#4D5257"): "gunmetal gun graphite charcoal anthracite slate "
     "ruthenium",
     Colour(ColourFamily.RED, "#B3262D"): "red rot rouge rosso rojo cherry ruby scarlet crimson",
-    Colour(ColourFamily.RED, "#6E1F2E"): "burgundy bordeaux wine maroon oxblood garnet",
+    Colour(
+        ColourFamily.RED, "#6E1F2E"
+    ): "burgundy bordeaux wine merlot claret maroon oxblood garnet",
     Colour(ColourFamily.PINK, "#E2A0AE"): "pink pnk rose rosa blush nude peach coral fuchsia",
     Colour(ColourFamily.PURPLE, "#63407F"): "purple violet viola plum aubergine lilac lavender "
     "mauve",
@@ -42,7 +44,7 @@ COLOUR_WORDS = {
     Colour(ColourFamily.GREEN, "#6B6F3C"): "olive khaki sage moss",
     Colour(ColourFamily.WHITE, "#F4F1EA"): "white wht weiss blanc bianco blanco ivory cream pearl",
     Colour(ColourFamily.CLEAR, "#E3E8EA"): "clear crystal cristal transparent translucent",
-    Colour(ColourFamily.OTHER, "#DD7A2B"): "orange",
+    Colour(ColourFamily.OTHER, "#DD7A2B"): "orange tangerine",
     Colour(ColourFamily.OTHER, "#E3C13B"): "yellow",
 }
 COLOURS_BY_WORD = {word: colour for colour, words in COLOUR_WORDS.items() for word in words.split()}

@@ -2,24 +2,29 @@
 
 import csv
 import io
+import math
 from collections.abc import Iterator
 
 import charset_normalizer
 
-from panto.catalog.importer.cells import Cell, Sheet
+from panto.catalog.importer.cells import Cell, Sheet, UnusableCell
 from panto.catalog.importer.headers import find_header
 from panto.cli import OperatorError
 
 DELIMITERS = ",;\t|"
+# In order of preference. Most UTF-8 also decodes as Windows-1252, which can score higher.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 HEADER_SEARCH_LENGTH = 100_000
+TRUNCATED_CELL = UnusableCell("the file ends before this column; it may be incomplete")
 
 
 def read_csv_sheet(content: bytes) -> Sheet:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
-    if match is None:
+    matches = charset_normalizer.from_bytes(
+        content, cp_isolation=ENCODINGS, threshold=math.inf, preemptive_behaviour=False
+    )
+    if not matches:
         raise OperatorError("The file is not XLSX, or text in UTF-8, UTF-16 or Windows-1252.")
-    text = str(match)
+    text = str(min(matches, key=lambda match: ENCODINGS.index(match.encoding)))
     delimiter = max(DELIMITERS, key=lambda candidate: count_header_columns(text, candidate))
     return Sheet("", read_rows(text, delimiter))
 
@@ -31,11 +36,15 @@ def count_header_columns(text: str, delimiter: str) -> int:
 
 def read_rows(text: str, delimiter: str) -> Iterator[list[Cell]]:
     lines = io.StringIO(text, newline="")
-    row_count = 0
+    has_final_line_break = text.endswith(("\n", "\r"))
+    row_count = previous_width = 0
     try:
         for cells in csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True):
             row_count += 1
-            yield list(cells)
+            is_cut_off = not has_final_line_break and lines.tell() == len(text) and len(cells) > 1
+            missing_count = previous_width - len(cells) if is_cut_off else 0
+            yield [*cells, *[TRUNCATED_CELL] * missing_count]
+            previous_width = len(cells)
     except csv.Error as error:
         raise OperatorError(
             f"Row {row_count + 1} is not valid CSV ({error}). Check its quotation marks."

@@ -1,7 +1,7 @@
 """Turns a table's cells into validated rows."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache, partial
 from pathlib import Path
@@ -10,15 +10,16 @@ from typing import Any
 from panto.catalog.importer.cells import Cell, clean_text, is_blank
 from panto.catalog.importer.columns import parse_cell
 from panto.catalog.importer.errors import InvalidValueError, RowProblem, describe_row
-from panto.catalog.importer.headers import MEASUREMENT_COLUMNS, Column
+from panto.catalog.importer.headers import MEASUREMENT_COLUMNS, Column, Header
 from panto.catalog.importer.limits import MAX_ROW_COUNT
 from panto.catalog.importer.progress import track_progress
 from panto.catalog.importer.sizes import InvalidSizeError, combine_size
 from panto.catalog.importer.summary import ImportSummary
 from panto.catalog.importer.tables import Table
+from panto.catalog.importer.vocabulary import UnknownTerm
 from panto.cli import OperatorError
 
-TOTAL_LABEL = re.compile(r"(sub-?|grand )?totals?\b|sum(me)?\b", re.IGNORECASE)
+TOTAL_LABEL = re.compile(r"((sub-?|grand )?totals?|sum|summe)([: ].*)?")
 MIN_NOTE_WORD_COUNT = 4
 
 
@@ -49,32 +50,22 @@ class RowReader:
 
     def read_table(self, table: Table) -> None:
         self.summary.unrecognised_columns += table.header.list_unrecognised_names()
-        for row_number, cells in track_progress(self.iterate_data_rows(table), "Rows read"):
+        rows = track_progress(table.rows, "Rows read")
+        for row_number, cells in enumerate(rows, start=table.header.row_number + 1):
+            if all(map(is_blank, cells)):
+                continue
             self.row_count += 1
             if self.row_count > MAX_ROW_COUNT:
                 raise OperatorError(f"The file has more than {MAX_ROW_COUNT:,} rows.")
             row = Row(table, row_number, values={})
-            if row_problems := self.parse_cells(row, cells):
-                self.problems += row_problems
-            else:
+            row_problems = self.parse_cells(row, cells)
+            if not row_problems:
                 self.rows.append(row)
-
-    def iterate_data_rows(self, table: Table) -> Iterator[tuple[int, list[Cell]]]:
-        header = table.header
-        header_names = [name.casefold() for name in header.names if name]
-        for row_number, cells in enumerate(table.rows, start=header.row_number + 1):
-            filled_cells = [cell for cell in cells if cell != "" and not is_blank(cell)]
-            if not filled_cells:
-                continue
-            first_text = clean_text(str(filled_cells[0]))
-            is_repeated_header = first_text.casefold() == header_names[0] and header_names == [
-                clean_text(str(cell)).casefold() for cell in filled_cells
-            ]
-            if is_repeated_header or is_annotation(first_text, len(filled_cells)):
+            elif is_annotation(cells, table.header):
                 location = describe_row(table.sheet_name, row_number)
                 self.summary.ignored[f"{location}, a heading, note or total"] += 1
             else:
-                yield row_number, cells
+                self.problems += row_problems
 
     def parse_cells(self, row: Row, cells: Sequence[Cell]) -> list[RowProblem]:
         """Fill `row.values`, and return the row's problems."""
@@ -87,10 +78,14 @@ class RowReader:
         causes: dict[Column, str] = {}
         for column, (index,) in header.indexes.items():
             try:
-                cell = cells[index] if index < len(cells) else ""
-                row.values[column] = self.parse_cell(column, cell)
+                value = self.parse_cell(column, cells[index] if index < len(cells) else "")
             except InvalidValueError as error:
                 causes[column] = str(error)
+                continue
+            if isinstance(value, UnknownTerm):
+                self.summary.ignored[f"unknown {column} {value.text!r}"] += 1
+                value = None
+            row.values[column] = value
         if row.values.get(Column.CODE) is None:
             causes.setdefault(Column.CODE, "the value is missing")
         if causes.keys().isdisjoint([Column.SIZE, *MEASUREMENT_COLUMNS]):
@@ -106,13 +101,15 @@ class RowReader:
         return [row.create_problem(column, cause) for column, cause in causes.items()]
 
 
-def is_annotation(first_text: str, filled_cell_count: int) -> bool:
-    """Return whether a row is a section heading, a note or a total.
+def is_annotation(cells: Sequence[Cell], header: Header) -> bool:
+    """Return whether an invalid row is a repeated header, a section heading, a note or a total.
 
     A lone cell that could be a frame's code is none of these, so its row is refused.
     """
-    if filled_cell_count == 1:
-        has_digit = any(char.isdigit() for char in first_text)
-        if not has_digit or len(first_text.split()) >= MIN_NOTE_WORD_COUNT:
+    texts = [clean_text(str(cell)).casefold() for cell in cells if not is_blank(cell)]
+    if len(texts) == 1:
+        has_digit = any(char.isdigit() for char in texts[0])
+        if not has_digit or len(texts[0].split()) >= MIN_NOTE_WORD_COUNT:
             return True
-    return filled_cell_count <= 3 and TOTAL_LABEL.match(first_text) is not None
+    is_repeated_header = texts == [name.casefold() for name in header.names if name]
+    return is_repeated_header or TOTAL_LABEL.fullmatch(texts[0]) is not None

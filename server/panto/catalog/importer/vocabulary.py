@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping
 from enum import StrEnum
-from typing import TypeVar
+from typing import NamedTuple, TypeVar
 
 from panto.catalog.enums import FrameType, Gender, Material, RimType, Shape
 from panto.catalog.importer.cells import split_words
@@ -48,6 +48,12 @@ RIM_SYNONYMS = {
 }
 
 
+class UnknownTerm(NamedTuple):
+    """A shape or material that has no synonym. The frame gets `other`, and the summary names it."""
+
+    text: str
+
+
 def match_synonyms(text: str, synonyms: Mapping[Member, str]) -> set[Member]:
     """Return the member that the whole text names or, failing that, those its words name."""
     words = split_words(text)
@@ -85,13 +91,11 @@ def parse_rim(text: str) -> RimType:
     return get_only_member(text, rim_types, RimType)
 
 
-def parse_shape(text: str) -> Shape | None:
-    """Return None for an unknown shape, which then gets the default."""
+def parse_shape(text: str) -> Shape | UnknownTerm:
     shapes = match_synonyms(text, SHAPE_SYNONYMS)
-    return shapes.pop() if len(shapes) == 1 else None
+    return shapes.pop() if len(shapes) == 1 else UnknownTerm(text)
 
 
-def parse_material(text: str) -> Material | None:
-    """Return None for an unknown material, which then gets the default."""
+def parse_material(text: str) -> Material | UnknownTerm:
     materials = match_synonyms(text, MATERIAL_SYNONYMS)
-    return Material.MIXED if len(materials) > 1 else next(iter(materials), None)
+    return Material.MIXED if len(materials) > 1 else next(iter(materials), UnknownTerm(text))

@@ -14,7 +14,11 @@ from openpyxl.reader.excel import ExcelReader
 from openpyxl.utils import column_index_from_string
 
 from panto.catalog.importer.cells import Cell, NumberCell, Sheet, UnusableCell
-from panto.catalog.importer.limits import MAX_UNCOMPRESSED_XLSX_BYTES, MEGABYTE
+from panto.catalog.importer.limits import (
+    MAX_UNCOMPRESSED_XLSX_BYTES,
+    MAX_XLSX_COLUMN_COUNT,
+    MEGABYTE,
+)
 from panto.cli import OperatorError
 
 # The XLSX format's own limit. openpyxl yields an empty row for each number that a sheet skips.
@@ -51,7 +55,7 @@ def read_xlsx_sheets(content: bytes) -> list[Sheet]:
 
 
 def check_uncompressed_size(content: bytes) -> None:
-    # zipfile never inflates a member past its declared size. Embedded pictures are not read.
+    # zipfile never inflates a member past its declared size.
     members = ZipFile(io.BytesIO(content)).infolist()
     if sum(member.file_size for member in members) > MAX_UNCOMPRESSED_XLSX_BYTES:
         raise OperatorError(
@@ -75,7 +79,7 @@ def iterate_rows(reader: Any, sheet_name: str) -> Iterator[tuple[int, Sequence[A
     for row_number, row in enumerate(worksheet.iter_rows(), start=1):
         if row_number > MAX_ROW_NUMBER:
             raise OperatorError(f"Sheet {sheet_name!r} has more than {MAX_ROW_NUMBER:,} rows.")
-        yield row_number, row
+        yield row_number, row[:MAX_XLSX_COLUMN_COUNT]
 
 
 def iterate_result_rows(content: bytes, sheet_name: str) -> Iterator[tuple[int, Sequence[Any]]]:
@@ -101,10 +105,9 @@ def read_rows(
                 if index < len(cells):
                     merged_values[index] = (cells[index], last_row_number)
             for index, (value, last_row_number) in merged_values.items():
-                if row_number <= last_row_number and index < len(cells):
+                if row_number <= last_row_number and cells:
+                    cells += [""] * (index + 1 - len(cells))
                     cells[index] = value
-                elif row_number <= last_row_number and cells:
-                    cells += [*[""] * (index - len(cells)), value]
             yield cells
 
 
