@@ -144,6 +144,12 @@ export function CameraStep({
 }
 
 const styles = StyleSheet.create({
-  overlay: { flex: 1, justifyContent: 'flex-end', gap: spacing.md, pointerEvents: 'box-none' },
+  overlay: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
   skipRow: { minHeight: sizes.touchTarget, alignItems: 'center' },
 });

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { colours } from '../../../theme';
 import type { PhotoAngle } from '../clientPhoto';
 
-/** The outline's width as a fraction of its height. */
-const FACE_ASPECT_RATIO = 0.76;
+/** The outline's width as a fraction of its height. A turned head also shows an ear. */
+const ASPECT_RATIOS = { front: 0.76, side: 0.9 };
 /** The outline's greatest size and the position of its eye line, as fractions of the window. */
-const MAX_WIDTH = 0.76;
+const MAX_WIDTH = 0.86;
 const MAX_HEIGHT = 0.58;
 const EYE_LINE_POSITION = 0.42;
 
 /** Dims the camera picture around a face outline, with an eye line and the line of the nose. */
 export function CaptureGuide({ angle }: { angle: PhotoAngle }): ReactElement {
   const { width, height } = useWindowDimensions();
-  const faceHeight = Math.min(MAX_HEIGHT * height, (MAX_WIDTH * width) / FACE_ASPECT_RATIO);
-  const radiusX = (faceHeight * FACE_ASPECT_RATIO) / 2;
+  const faceHeight = Math.min(MAX_HEIGHT * height, (MAX_WIDTH * width) / ASPECT_RATIOS[angle]);
+  const radiusX = (faceHeight * ASPECT_RATIOS[angle]) / 2;
   const centreX = width / 2;
   const eyeY = height * EYE_LINE_POSITION;
   const [crownY, chinY] = [eyeY - 0.45 * faceHeight, eyeY + 0.55 * faceHeight];
@@ -40,11 +40,19 @@ export function CaptureGuide({ angle }: { angle: PhotoAngle }): ReactElement {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.guide]}>
       <Svg width={width} height={height}>
-        <Path
-          d={`M0 0H${width}V${height}H0Z${outline}`}
-          fill={colours.darkOverlay}
-          fillRule="evenodd"
-        />
+        <Defs>
+          <RadialGradient
+            id="vignette"
+            gradientUnits="userSpaceOnUse"
+            cx={centreX}
+            cy={(crownY + chinY) / 2}
+            r={0.62 * faceHeight}
+          >
+            <Stop offset={0.6} stopColor={colours.darkScreen} stopOpacity={0.35} />
+            <Stop offset={1} stopColor={colours.darkScreen} stopOpacity={0.74} />
+          </RadialGradient>
+        </Defs>
+        <Path d={`M0 0H${width}V${height}H0Z${outline}`} fill="url(#vignette)" fillRule="evenodd" />
         <Path {...line} d={outline} strokeWidth={3} />
         <Path {...line} d={noseLines} strokeWidth={1.5} strokeDasharray="2 8" opacity={0.7} />
         <Path

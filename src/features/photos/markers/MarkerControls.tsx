@@ -5,6 +5,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { IconCircle } from '../../../components/IconCircle';
+import { Text } from '../../../components/Text';
 import { colours, radii, spacing } from '../../../theme';
 import { useWindowLayout } from '../../../theme/useWindowLayout';
 import type { PixelPoint } from '../clientPhoto';
@@ -44,11 +45,13 @@ export function MarkerControls({
   onMove,
 }: MarkerControlsProps): ReactElement {
   const { t } = useTranslation();
-  const { hasTwoPanes } = useWindowLayout();
+  const { hasTwoPanes, isCompact } = useWindowLayout();
   const position = photo.markers[selectedName];
   const centre = useDerivedValue((): PixelPoint => position ?? [0, 0]);
   const eyeDistancePx = estimateEyeDistancePx(photo);
-  const closeUpSize = hasTwoPanes ? 168 : 72;
+  const rowCloseUpSize = isCompact ? 72 : 112;
+  const closeUpSize = hasTwoPanes ? 168 : rowCloseUpSize;
+  const selectedLabel = t(`photos.markers.names.${selectedName}`);
 
   function nudgeMarker([deltaX, deltaY]: readonly number[]): void {
     const stepPx = NUDGE_STEP * eyeDistancePx;
@@ -67,7 +70,7 @@ export function MarkerControls({
             <Chip
               key={name}
               role="radio"
-              label={label}
+              label={t(`photos.markers.shortNames.${name}`)}
               accessibilityLabel={
                 photo.markers[name] ? label : t('photos.markers.unplaced', { name: label })
               }
@@ -88,17 +91,20 @@ export function MarkerControls({
         ) : (
           <IconCircle icon="locate-outline" size={closeUpSize} />
         )}
-        <View style={styles.arrows}>
-          {NUDGES.map(({ direction, icon, delta }) => (
-            <IconButton
-              key={direction}
-              icon={icon}
-              label={t(`photos.markers.nudge.${direction}`, {
-                name: t(`photos.markers.names.${selectedName}`),
-              })}
-              onPress={() => nudgeMarker(delta)}
-            />
-          ))}
+        <View style={styles.nudges}>
+          <Text variant="captionBold" colour="label" isCentred>
+            {selectedLabel}
+          </Text>
+          <View style={styles.arrows}>
+            {NUDGES.map(({ direction, icon, delta }) => (
+              <IconButton
+                key={direction}
+                icon={icon}
+                label={t(`photos.markers.nudge.${direction}`, { name: selectedLabel })}
+                onPress={() => nudgeMarker(delta)}
+              />
+            ))}
+          </View>
         </View>
       </View>
     </View>
@@ -118,5 +124,6 @@ const styles = StyleSheet.create({
     backgroundColor: colours.groupedScreen,
   },
   stackedAdjuster: { flexDirection: 'column', padding: spacing.lg },
+  nudges: { gap: spacing.sm },
   arrows: { flexDirection: 'row', gap: spacing.sm },
 });

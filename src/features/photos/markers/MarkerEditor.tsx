@@ -58,7 +58,7 @@ export function MarkerEditor({
   }
 
   const selection = { selectedName, onSelect: setSelectedName };
-  const paddingStyle = { padding: isCompact ? spacing.lg : spacing.xl };
+  const paddingStyle = { padding: hasTwoPanes ? spacing.xl : spacing.lg };
   return (
     <View style={[styles.editor, hasTwoPanes && styles.twoPanes]}>
       <MarkerPane
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   panel: { overflow: 'hidden', borderRadius: radii.lg, backgroundColor: colours.screen },
   sidePanel: { width: PANEL_WIDTH },
   // A fixed share, so that the photo does not resize under the finger when the texts change.
-  bottomPanel: { height: '50%', maxHeight: 420 },
+  bottomPanel: { height: '50%', maxHeight: 480 },
   panelContent: { gap: spacing.lg },
   heading: { gap: spacing.xs },
   footer: { gap: spacing.sm, borderTopWidth: 1, borderTopColor: colours.hairline },

@@ -43,7 +43,7 @@ export function MarkerPin({
         <Reticle size={RETICLE_SIZE} isBold={isSelected} />
       </View>
       <Tag
-        label={t(`photos.markers.shortNames.${name}`)}
+        label={t(`photos.markers.pinLabels.${name}`)}
         tone={isSelected ? 'light' : 'dark'}
         style={placementStyle}
       />

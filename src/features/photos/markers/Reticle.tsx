@@ -14,7 +14,7 @@ export function Reticle({ size, isBold = false }: ReticleProps): ReactElement {
   const ticks = `M${gap} 0H${radius}M${-gap} 0H${-radius}M0 ${gap}V${radius}M0 ${-gap}V${-radius}`;
   const lineWidth = isBold ? 2.5 : 1.5;
   const passes = [
-    { stroke: colours.backdrop, strokeWidth: lineWidth + 2 },
+    { stroke: colours.darkOverlay, strokeWidth: lineWidth + 2 },
     { stroke: colours.inverseText, strokeWidth: lineWidth },
   ];
   return (

@@ -20,10 +20,10 @@ const GRAB_RADIUS = 32;
 
 /** Centres `focusPx`, except that no gap opens beside a photo that is larger than the view. */
 function getOffset(viewLength: number, lengthPx: number, focusPx: number, scale: number): number {
-  const overflow = lengthPx * scale - viewLength;
-  return overflow <= 0
-    ? -overflow / 2
-    : Math.min(0, Math.max(-overflow, viewLength / 2 - focusPx * scale));
+  const spareLength = viewLength - lengthPx * scale;
+  return spareLength >= 0
+    ? spareLength / 2
+    : Math.min(0, Math.max(spareLength, viewLength / 2 - focusPx * scale));
 }
 
 /** Zooms to `markers`. Without both pupils it shows the whole photo. */
