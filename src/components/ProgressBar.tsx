@@ -39,7 +39,7 @@ export function ProgressBar({
 }
 
 const styles = StyleSheet.create({
-  progress: { minWidth: 150, gap: spacing.xs },
+  progress: { flexShrink: 1, minWidth: 150, gap: spacing.xs },
   track: { overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colours.border },
   bar: { height: 4 },
 });

@@ -25,6 +25,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { gutter, isCompact } = useWindowLayout();
+  const wideTitleVariant = overline ? 'display' : 'title';
   return (
     <View style={[styles.header, isCompact && styles.compact, { paddingHorizontal: gutter }]}>
       {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
@@ -35,7 +36,7 @@ export function ScreenHeader({
           </Text>
         )}
         {title && (
-          <Text role="heading" variant={isCompact ? 'heading' : 'title'} numberOfLines={2}>
+          <Text role="heading" variant={isCompact ? 'heading' : wideTitleVariant} numberOfLines={2}>
             {title}
           </Text>
         )}

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import aviatorPicture from '../../assets/sign-in/aviator.jpg';
@@ -78,18 +78,38 @@ function BrandBanner(): ReactElement {
   );
 }
 
+interface BrandedLayoutProps {
+  /** Leaves the whole height to `children` when the logo area would be above them. */
+  isBannerHidden?: boolean;
+  children: ReactNode;
+}
+
 /** The layout of sign-in and setup: the logo area beside the form, or above it when narrow. */
-export function BrandedLayout({ children }: { children: ReactNode }): ReactElement {
+export function BrandedLayout({
+  isBannerHidden = false,
+  children,
+}: BrandedLayoutProps): ReactElement {
   const { hasTwoPanes, gutter } = useWindowLayout();
+  const scrollView = useRef<ScrollView>(null);
+
+  // The fields and the main action are at the end, and fit above the keyboard together.
+  function revealFormAboveKeyboard(): void {
+    if (Keyboard.isVisible()) {
+      scrollView.current?.scrollToEnd();
+    }
+  }
+
   return (
     <View style={styles.layout}>
       {hasTwoPanes && <BrandPane />}
       <Screen background="screen">
         <ScrollView
+          ref={scrollView}
+          onLayout={revealFormAboveKeyboard}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollContent, { padding: gutter }]}
         >
-          {!hasTwoPanes && <BrandBanner />}
+          {!hasTwoPanes && !isBannerHidden && <BrandBanner />}
           <View style={styles.form}>{children}</View>
         </ScrollView>
       </Screen>

@@ -12,7 +12,7 @@ export function SetupScreen({ onComplete }: { onComplete(): void }): ReactElemen
   const { data: retailer, isLoading } = useGetRetailerQuery();
   const [step, setStep] = useState<1 | 2>(1);
   return (
-    <BrandedLayout>
+    <BrandedLayout isBannerHidden={step === 2}>
       <Text variant="overline" colour="secondaryText" isCentred={step === 2}>
         {t('auth.setup.step', { current: step, total: 2 })}
       </Text>

@@ -26,7 +26,7 @@ function ClientOverview({ client }: { client: ClientRecord }): ReactElement {
   const { gutter, columnCount, hasTwoPanes, isCompact } = useWindowLayout();
   const startClientMode = useStartClientMode(client.id);
   const isSummaryInRow = !hasTwoPanes && !isCompact;
-  const mainActionStyle = !hasTwoPanes && styles.fill;
+  const mainActionStyle = !hasTwoPanes && styles.barButton;
 
   function openForm(): void {
     navigation.navigate('ClientForm', { clientId: client.id });
@@ -115,4 +115,5 @@ const styles = StyleSheet.create({
   pane: { width: 372 },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
+  barButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.lg },
 });

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
 import { IconRow } from '../../components/IconRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -35,7 +36,7 @@ function SettingsGroup({ title, children }: { title: string; children: ReactNode
 
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
-  const { gutter } = useWindowLayout();
+  const { gutter, isCompact } = useWindowLayout();
   const { email, services } = useAccount();
   const reportSave = useSaveFeedback();
   const { data: retailer } = useGetRetailerQuery();
@@ -75,7 +76,8 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
         </SettingsGroup>
         <SettingsGroup title={t('settings.catalogSection')}>
           <View style={styles.syncRow}>
-            <SyncSummary />
+            {!isCompact && <IconCircle icon="sync-outline" />}
+            <SyncSummary style={styles.syncSummary} />
           </View>
           <DownloadedFilesRow />
         </SettingsGroup>
@@ -130,5 +132,12 @@ const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: spacing.xl, paddingBottom: spacing.xxl },
   group: { width: '100%', maxWidth: maxWidths.reading, gap: spacing.sm },
   groupTitle: { paddingHorizontal: spacing.lg },
-  syncRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  syncSummary: { flex: 1 },
+  syncRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 });
