@@ -16,7 +16,8 @@ export default defineConfig({
   use: {
     viewport: { width: 1180, height: 820 },
     hasTouch: true,
-    locale: 'en-GB',
+    // The store's currency follows the region, and most demo frames are priced in US dollars.
+    locale: 'en-US',
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
@@ -24,6 +25,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
-    { name: 'screenshots', testMatch: '**/*.screenshots.ts' },
+    // The same tours of every screen: `captureSizes` writes pictures only in the second project.
+    { name: 'accessibility', testMatch: '**/*.screenshots.ts' },
+    { name: 'screenshots', testMatch: '**/*.screenshots.ts', timeout: 600_000 },
   ],
 });

@@ -8,6 +8,7 @@ import type { CryptoService, KeychainService } from '../../src/platform/security
 import type { KeyValueStorage, NetworkService } from '../../src/platform/system';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { createBrowserCameraView } from './browser/cameraView';
+import { addDatabaseFaults } from './browser/databaseFaults';
 import { openBrowserDisk } from './browser/disk';
 import { createBrowserImageService, createBrowserPhotoLibrary } from './browser/images';
 import { getSwitchKey, readSwitch } from './browser/switches';
@@ -69,7 +70,7 @@ export async function createBrowserServices(serverUrl: string): Promise<DeviceSe
       systemVersion: '1',
       appVersion: version,
     },
-    sqlite: createSqliteService(disk, { locateFile: () => sqliteWasmUrl }),
+    sqlite: addDatabaseFaults(createSqliteService(disk, { locateFile: () => sqliteWasmUrl })),
     files: createFileService(disk),
     storage,
     keychain: openKeychain(),

@@ -72,9 +72,9 @@ export function createBrowserCameraView(disk: VirtualDisk): CameraViewComponent 
     useImperativeHandle(ref, () => ({ takePhoto }));
 
     return (
-      <div style={styles.fill}>
+      <div style={styles.backdrop}>
         {isActive && source === 'webcam' && (
-          <video ref={videoRef} autoPlay muted onPlaying={reportStart} style={styles.fill} />
+          <video ref={videoRef} autoPlay muted onPlaying={reportStart} style={styles.video} />
         )}
         {isActive && source !== 'webcam' && (
           <img
@@ -82,7 +82,7 @@ export function createBrowserCameraView(disk: VirtualDisk): CameraViewComponent 
             alt=""
             src={getPortraitUrl(source)}
             onLoad={reportStart}
-            style={styles.fill}
+            style={styles.portrait}
           />
         )}
         <select
@@ -103,11 +103,15 @@ export function createBrowserCameraView(disk: VirtualDisk): CameraViewComponent 
 }
 
 const styles = {
-  fill: { position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'cover' },
+  video: { width: '100%', height: '100%', objectFit: 'cover' },
+  // A portrait fills the height: in a landscape window its backdrop colour fills the sides.
+  backdrop: { position: 'absolute', inset: 0, overflow: 'hidden', background: '#E2DEDA' },
+  portrait: { position: 'absolute', left: '50%', height: '100%', translate: '-50%' },
   picker: {
     position: 'absolute',
+    zIndex: 1,
+    top: 84,
     left: spacing.md,
-    bottom: spacing.md,
     height: sizes.touchTarget,
     paddingInline: spacing.md,
     border: 0,

@@ -5,6 +5,8 @@ export interface PreviewSwitches {
   cameraPermission: CameraPermission;
   /** `start` fails the camera view; `capture` fails each photo. */
   cameraFault: 'start' | 'capture' | 'none';
+  /** `stall` holds reads until the switch changes, `fail` rejects them, `full` rejects writes. */
+  databaseFault: 'stall' | 'fail' | 'full' | 'none';
   /** What the app is told. Requests are not blocked. */
   network: 'online' | 'offline';
 }
