@@ -1,8 +1,8 @@
-import type { Page } from '@playwright/test';
 import { generateCatalog } from '../benchmarks/support/generateCatalog';
 import type { FramePage, SupplierPage } from '../src/api/types';
 import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { captureSizes } from './support/screenshots';
 import {
   addClient,
   fillField,
@@ -13,19 +13,6 @@ import {
 } from './support/steps';
 
 const LONG_NAME = 'Featherstonehaugh Limited Edition Hand-Polished Anniversary';
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 820, height: 1180 },
-  { width: 1180, height: 820 },
-];
-
-async function captureSizes(page: Page, name: string): Promise<void> {
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    await page.waitForTimeout(1200);
-    await page.screenshot({ path: `screenshots/catalog-${name}-${viewport.width}.png` });
-  }
-}
 
 test('catalog for staff with a client', async ({ page }) => {
   await signInAndSetUp(page);
@@ -33,16 +20,16 @@ test('catalog for staff with a client', async ({ page }) => {
   await openCatalog(page);
   await openFrame(page, 'Marlow');
   await page.getByRole('switch', { name: 'In store' }).click();
-  await captureSizes(page, 'detail');
+  await captureSizes(page, 'catalog-detail');
   await getButton(page, 'Try on').click();
-  await captureSizes(page, 'needs-photos');
+  await captureSizes(page, 'catalog-needs-photos');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Back').click();
   await getButton(page, 'Clear search').click();
   await getButton(page, /^Sort by/).click();
-  await captureSizes(page, 'sort');
+  await captureSizes(page, 'catalog-sort');
   await page.getByRole('radio', { name: /Best fit/ }).click();
-  await captureSizes(page, 'grid');
+  await captureSizes(page, 'catalog-grid');
 });
 
 test('filter sheet', async ({ page }) => {
@@ -52,14 +39,14 @@ test('filter sheet', async ({ page }) => {
   await page.getByRole('checkbox', { name: /^Sunglasses/ }).click();
   await fillField(page, 'Lens width, minimum', '50');
   await fillField(page, 'Price, maximum', '300');
-  await captureSizes(page, 'filter');
+  await captureSizes(page, 'catalog-filter');
   await fillField(page, 'Lens width, maximum', '45');
-  await captureSizes(page, 'filter-invalid');
+  await captureSizes(page, 'catalog-filter-invalid');
   await fillField(page, 'Lens width, maximum', '58');
   await getButton(page, /^Apply/).click();
-  await captureSizes(page, 'filtered');
+  await captureSizes(page, 'catalog-filtered');
   await page.getByRole('searchbox').fill('zzz');
-  await captureSizes(page, 'no-match');
+  await captureSizes(page, 'catalog-no-match');
 });
 
 test('catalog in client mode and offline', async ({ page }) => {
@@ -67,11 +54,11 @@ test('catalog in client mode and offline', async ({ page }) => {
   await addClient(page);
   await getButton(page, 'Start client mode').click();
   await expect(getButton(page, /^Aksel,/)).toBeVisible();
-  await captureSizes(page, 'client');
+  await captureSizes(page, 'catalog-client');
   await setOffline(page, true);
-  await captureSizes(page, 'offline');
+  await captureSizes(page, 'catalog-offline');
   await openFrame(page, 'Marlow');
-  await captureSizes(page, 'client-detail');
+  await captureSizes(page, 'catalog-client-detail');
 });
 
 test('catalog before the first sync', async ({ page }) => {
@@ -79,9 +66,9 @@ test('catalog before the first sync', async ({ page }) => {
   await page.route('**/frames', () => undefined);
   await signInAndSetUp(page);
   await openCatalog(page);
-  await captureSizes(page, 'loading');
+  await captureSizes(page, 'catalog-loading');
   await expect(getButton(page, 'Sync now').first()).toBeVisible({ timeout: 15_000 });
-  await captureSizes(page, 'never-synced');
+  await captureSizes(page, 'catalog-never-synced');
 });
 
 test('catalog with long names and 200 suppliers', async ({ page }) => {
@@ -104,12 +91,12 @@ test('catalog with long names and 200 suppliers', async ({ page }) => {
   await signInAndSetUp(page);
   await addClient(page, { firstName: LONG_NAME, lastName: LONG_NAME, pd: '61' });
   await openCatalog(page);
-  await captureSizes(page, 'long-names');
+  await captureSizes(page, 'catalog-long-names');
   await getButton(page, 'Find a supplier').click();
-  await captureSizes(page, 'suppliers');
+  await captureSizes(page, 'catalog-suppliers');
   await getButton(page, 'Close filters').click();
   await getButton(page, /^A Feather/)
     .first()
     .click();
-  await captureSizes(page, 'long-detail');
+  await captureSizes(page, 'catalog-long-detail');
 });

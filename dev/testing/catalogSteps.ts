@@ -5,9 +5,7 @@ import { findHeading, pressControl } from './renderApp';
 const CARD_NAME = /, \d+–\d+–\d+, /;
 
 export function listCardNames(): string[] {
-  return screen
-    .queryAllByRole('button', { name: CARD_NAME })
-    .map(card => card.props.accessibilityLabel as string);
+  return screen.queryAllByLabelText(CARD_NAME).map(card => card.props.accessibilityLabel as string);
 }
 
 /** Waits until the grid shows exactly `modelNames`, in that order. */

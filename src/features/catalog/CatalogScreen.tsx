@@ -12,12 +12,13 @@ import { CatalogHeaderActions } from '../client-mode/CatalogHeaderActions';
 import { selectIsClientMode } from '../client-mode/modeSlice';
 import { useSyncStatus } from '../sync/useSyncStatus';
 import { useGetCatalogOverviewQuery, useGetCatalogPageQuery } from './catalogEndpoints';
+import { PAGE_SIZE } from './catalogRepository';
 import { filterSlice } from './filterSlice';
 import { CatalogNotices } from './grid/CatalogNotices';
 import { CatalogToolbar } from './grid/CatalogToolbar';
 import { NoMatches, NoVisibleFrames } from './grid/EmptyCatalog';
 import { FrameGrid } from './grid/FrameGrid';
-import { type OpenResult, PAGE_SIZE, PlaceholderRows } from './grid/FrameRow';
+import { type OpenResult, PlaceholderRows } from './grid/FrameRow';
 import { useCatalogQuery } from './useCatalogQuery';
 
 const PLACEHOLDER_ROW_COUNT = 4;
@@ -105,7 +106,7 @@ export function CatalogScreen({ navigation }: RouteProps<'Catalog'>): ReactEleme
           total={firstPage?.total}
         />
       )}
-      <CatalogNotices />
+      <CatalogNotices hasFrames={overview?.hasFrames ?? false} />
       {renderContent()}
     </Screen>
   );

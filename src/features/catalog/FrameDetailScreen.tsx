@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { LoadFailure } from '../../components/StateMessage';
@@ -10,10 +10,12 @@ import { DetailLayout, DetailPlaceholder } from './detail/DetailLayout';
 import { FrameActions } from './detail/FrameActions';
 import { FrameFacts } from './detail/FrameFacts';
 import { FrameGallery } from './detail/FrameGallery';
+import { TryOnPrerequisiteDialog } from './detail/TryOnPrerequisiteDialog';
 import { FrameUnavailable } from './FrameUnavailable';
 
 export function FrameDetailScreen({ navigation, route }: RouteProps<'FrameDetail'>): ReactElement {
   const { currentData: frame, isError, refetch } = useGetFrameQuery(route.params.frameId);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function renderContent(): ReactElement {
     if (isError) {
@@ -36,7 +38,13 @@ export function FrameDetailScreen({ navigation, route }: RouteProps<'FrameDetail
             onSelectVariant={({ id }) => navigation.setParams({ variantId: id })}
           />
         }
-        actions={<FrameActions frame={frame} variant={variant} />}
+        actions={
+          <FrameActions
+            frame={frame}
+            variant={variant}
+            onMissingPrerequisite={() => setIsDialogOpen(true)}
+          />
+        }
       />
     );
   }
@@ -47,6 +55,7 @@ export function FrameDetailScreen({ navigation, route }: RouteProps<'FrameDetail
         <CatalogHeaderActions />
       </ScreenHeader>
       {renderContent()}
+      {isDialogOpen && <TryOnPrerequisiteDialog onClose={() => setIsDialogOpen(false)} />}
     </Screen>
   );
 }

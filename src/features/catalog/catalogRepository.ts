@@ -44,6 +44,9 @@ interface PageKeys {
   total: number;
 }
 
+/** A multiple of every column count, so that no grid row spans two pages. */
+export const PAGE_SIZE = 24;
+
 /** Below this many matches, one pass over an index can both count and sort them. */
 const SINGLE_PASS_LIMIT = 1000;
 

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FrameVariant } from '../../../api/types';
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import type { RouteNavigation } from '../../../navigation/routes';
@@ -20,45 +19,22 @@ import type { CatalogFrame } from '../catalogFrame';
 interface FrameActionsProps {
   frame: CatalogFrame;
   variant: FrameVariant;
-}
-
-/** Tells staff what try-on still needs and leads there. */
-function TryOnPrerequisiteDialog({ onClose }: { onClose(): void }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation<RouteNavigation>();
-  const client = useActiveClient();
-  const prerequisite = client ? 'needsPhotos' : 'needsClient';
-
-  function openPrerequisite(): void {
-    onClose();
-    if (client) {
-      navigation.navigate('PhotoCapture', { clientId: client.id });
-    } else {
-      navigation.popTo('ClientList');
-    }
-  }
-
-  return (
-    <ConfirmDialog
-      icon={client ? 'camera-outline' : 'person-outline'}
-      title={t(`catalog.detail.${prerequisite}Title`)}
-      message={t(`catalog.detail.${prerequisite}Message`, { firstName: client?.firstName })}
-      confirmLabel={t(client ? 'catalog.detail.takePhotos' : 'catalog.detail.chooseClient')}
-      onConfirm={openPrerequisite}
-      onCancel={onClose}
-    />
-  );
+  /** Called when staff press "Try on" without a client or without photos. */
+  onMissingPrerequisite(): void;
 }
 
 /** "Try on" and the shortlist or favourite button. A guest in client mode gets neither. */
-export function FrameActions({ frame, variant }: FrameActionsProps): ReactElement | null {
+export function FrameActions({
+  frame,
+  variant,
+  onMissingPrerequisite,
+}: FrameActionsProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation<RouteNavigation>();
   const { hasTwoPanes, isCompact } = useWindowLayout();
   const isClientMode = useAccountSelector(selectIsClientMode);
   const client = useActiveClient();
   const showToast = useToast();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   if (isClientMode && !client) {
     return null;
   }
@@ -72,7 +48,7 @@ export function FrameActions({ frame, variant }: FrameActionsProps): ReactElemen
     if (canOpenTryOn) {
       navigation.navigate('TryOn', { frameId: frame.id, variantId: variant.id });
     } else if (hasModel) {
-      setIsDialogOpen(true);
+      onMissingPrerequisite();
     } else {
       showToast({ message: t('tryOn.problems.noModel.title'), isError: true });
     }
@@ -97,7 +73,6 @@ export function FrameActions({ frame, variant }: FrameActionsProps): ReactElemen
         />
         <ShortlistButton frame={frame} variant={variant} style={buttonStyle} />
       </View>
-      {isDialogOpen && <TryOnPrerequisiteDialog onClose={() => setIsDialogOpen(false)} />}
     </View>
   );
   return hasTwoPanes ? actions : <ActionBar>{actions}</ActionBar>;

@@ -7,7 +7,7 @@ import { colours, radii, spacing } from '../../../theme';
 import { useWindowLayout } from '../../../theme/useWindowLayout';
 import { CatalogPicture } from '../../sync/CatalogPicture';
 
-export const STACKED_PICTURE_ASPECT_RATIO = 1.6;
+export const STACKED_PICTURE_ASPECT_RATIO = 1.8;
 
 interface FrameGalleryProps {
   frame: Frame;

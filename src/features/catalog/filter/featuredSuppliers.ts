@@ -1,8 +1,8 @@
 import type { VisibleSupplier } from '../catalogRepository';
 
 /**
- * Returns the `limit` suppliers with the most frames and every selected one, in the order of
- * `suppliers`.
+ * Returns the `limit` suppliers with the most frames, in the order of `suppliers`. Any other
+ * selected supplier comes before them.
  */
 export function getFeaturedSuppliers(
   suppliers: VisibleSupplier[],
@@ -10,7 +10,10 @@ export function getFeaturedSuppliers(
   limit: number,
 ): VisibleSupplier[] {
   const largest = [...suppliers].sort((a, b) => b.frameCount - a.frameCount).slice(0, limit);
-  return suppliers.filter(
-    supplier => largest.includes(supplier) || selectedIds.includes(supplier.id),
-  );
+  return [
+    ...suppliers.filter(
+      supplier => !largest.includes(supplier) && selectedIds.includes(supplier.id),
+    ),
+    ...suppliers.filter(supplier => largest.includes(supplier)),
+  ];
 }

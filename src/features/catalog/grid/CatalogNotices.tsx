@@ -8,16 +8,17 @@ import { OfflineBanner } from '../../sync/OfflineBanner';
 import { useSyncStatus } from '../../sync/useSyncStatus';
 import { filterSlice } from '../filterSlice';
 
-export function CatalogNotices(): ReactElement {
+/** Without frames the empty state explains the missing connection, so there is no offline banner. */
+export function CatalogNotices({ hasFrames }: { hasFrames: boolean }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAccountDispatch();
   const { gutter } = useWindowLayout();
-  const { hasSynced, isSyncing } = useSyncStatus();
+  const { hasSynced, isOffline, isSyncing } = useSyncStatus();
   const removedSupplierCount = useAccountSelector(state => state.filter.removedSupplierCount);
   const style = { marginHorizontal: gutter, marginBottom: spacing.sm };
   return (
     <>
-      <OfflineBanner style={style} />
+      {(hasFrames || !isOffline) && <OfflineBanner style={style} />}
       {isSyncing && !hasSynced && (
         <Banner
           icon="cloud-download-outline"

@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
 import { useAccountDispatch, useAccountSelector } from '../../../store/hooks';
-import { spacing } from '../../../theme';
+import { colours, spacing } from '../../../theme';
 import { useWindowLayout } from '../../../theme/useWindowLayout';
 import { useActiveClient } from '../../clients/useActiveClient';
 import { type CatalogFilter, type CatalogQuery, countFilterConditions } from '../catalogFilter';
@@ -45,7 +45,12 @@ export function CatalogToolbar({ query, suppliers, total }: CatalogToolbarProps)
   }
 
   const totalText = total !== undefined && (
-    <Text role="status" variant="caption" colour="secondaryText" style={styles.total}>
+    <Text
+      role="status"
+      variant="caption"
+      colour="secondaryText"
+      style={isCompact ? styles.trailingTotal : styles.separatedTotal}
+    >
       {t('catalog.frameCount', { count: total })}
     </Text>
   );
@@ -120,8 +125,15 @@ export function CatalogToolbar({ query, suppliers, total }: CatalogToolbarProps)
 const styles = StyleSheet.create({
   toolbar: { gap: spacing.sm, paddingBottom: spacing.sm },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  supplierRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  supplierRow: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   fullWidth: { width: '100%' },
-  total: { marginLeft: 'auto' },
+  trailingTotal: { marginLeft: 'auto' },
+  // The line marks the edge at which overflowing supplier chips scroll out of view.
+  separatedTotal: {
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.md,
+    borderLeftWidth: 1,
+    borderLeftColor: colours.hairline,
+  },
 });

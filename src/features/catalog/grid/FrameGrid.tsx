@@ -3,7 +3,8 @@ import { memo, type ReactElement, useCallback, useMemo, useRef, useState } from 
 import { spacing } from '../../../theme';
 import { useWindowLayout } from '../../../theme/useWindowLayout';
 import type { CatalogQuery } from '../catalogFilter';
-import { FrameRow, type OpenResult, PAGE_SIZE } from './FrameRow';
+import { PAGE_SIZE } from '../catalogRepository';
+import { FrameRow, type OpenResult } from './FrameRow';
 
 interface FrameGridProps {
   query: CatalogQuery;

@@ -7,11 +7,9 @@ import { spacing } from '../../../theme';
 import { useWindowLayout } from '../../../theme/useWindowLayout';
 import { useGetCatalogPageQuery } from '../catalogEndpoints';
 import type { CatalogQuery } from '../catalogFilter';
+import { PAGE_SIZE } from '../catalogRepository';
 import { findMatchedVariant } from '../matchedVariant';
 import { FrameCard, FrameCardPlaceholder } from './FrameCard';
-
-/** A multiple of every column count, so that no row spans two pages. */
-export const PAGE_SIZE = 48;
 
 export type OpenResult = (selection: FrameSelection, resultIndex: number) => void;
 
