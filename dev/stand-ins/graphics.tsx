@@ -49,12 +49,13 @@ async function captureSnapshot(
   const { width, height } = target;
   const image = new ImageData(width, height);
   renderer.readRenderTargetPixels(target, 0, 0, width, height, new Uint8Array(image.data.buffer));
-  const canvas = new OffscreenCanvas(width, height);
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
   // GL rows run from bottom to top.
   const uprightImage = await createImageBitmap(image, { imageOrientation: 'flipY' });
-  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(uprightImage);
-  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: SNAPSHOT_JPEG_QUALITY });
-  return URL.createObjectURL(jpeg);
+  canvas.getContext('2d', { willReadFrequently: true })?.drawImage(uprightImage, 0, 0);
+  // `toBlob` waits for idle time, which can take seconds while a spinner runs.
+  const jpeg = await fetch(canvas.toDataURL('image/jpeg', SNAPSHOT_JPEG_QUALITY));
+  return URL.createObjectURL(await jpeg.blob());
 }
 
 /** WebGL in place of expo-gl. A snapshot's URI is a `blob:` URL. */

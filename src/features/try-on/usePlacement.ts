@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { useToast } from '../../components/Toast';
-import { describeSaveError } from '../../store/localApi';
+import { useSaveFeedback } from '../../store/useSaveFeedback';
 import type { ClientPhoto } from '../photos/clientPhoto';
 import { INITIAL_PLACEMENT, limitPlacement, type Placement, roundPlacement } from './placement';
 import { useGetPlacementsQuery, useSavePlacementMutation } from './placementEndpoints';
@@ -17,7 +16,7 @@ export function usePlacement(
   photo: ClientPhoto | null,
   frameId: string,
 ): PlacementState {
-  const showToast = useToast();
+  const reportSave = useSaveFeedback();
   const { data: storedPlacements = [] } = useGetPlacementsQuery(clientId);
   const [savePlacement] = useSavePlacementMutation();
   // These come first, so that the frame neither waits for a save nor jumps back after a failed one.
@@ -32,9 +31,7 @@ export function usePlacement(
     const limited = roundPlacement(limitPlacement(placement, photo.faceAnchors !== null));
     const edit = { ...limited, clientPhotoId: photo.id, frameId };
     setEdits(previous => [...previous.filter(candidate => !isCurrent(candidate)), edit]);
-    savePlacement(edit)
-      .unwrap()
-      .catch((error: unknown) => showToast({ message: describeSaveError(error), isError: true }));
+    void reportSave(savePlacement(edit));
   }
 
   return {

@@ -58,13 +58,14 @@ export function TiltSlider({
         }
       >
         <View aria-hidden>
+          {/* The slider treats a value of 0 as unset, so its range starts there. */}
           <Slider
-            minimumValue={-MAX_TILT_DEG}
-            maximumValue={MAX_TILT_DEG}
+            minimumValue={0}
+            maximumValue={2 * MAX_TILT_DEG}
             step={1}
-            value={tiltDeg}
-            onValueChange={previewTilt}
-            onSlidingComplete={commitTilt}
+            value={tiltDeg + MAX_TILT_DEG}
+            onValueChange={value => previewTilt(value - MAX_TILT_DEG)}
+            onSlidingComplete={value => commitTilt(value - MAX_TILT_DEG)}
             minimumTrackTintColor={colours.buttonBorder}
             maximumTrackTintColor={colours.buttonBorder}
             thumbTintColor={colours.accent}

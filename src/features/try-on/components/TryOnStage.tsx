@@ -75,7 +75,7 @@ export function TryOnStage({
           uri={files.getUri(photo.filePath)}
           region={getImageRegion(region, photo)}
           placeholderIcon={null}
-          style={[StyleSheet.absoluteFill, problem && styles.dimmed]}
+          style={StyleSheet.absoluteFill}
         />
       )}
       <TryOnCanvas tryOn={tryOn} />
@@ -93,7 +93,7 @@ export function TryOnStage({
         </GestureDetector>
       )}
       {problem && (
-        <ScrollView contentContainerStyle={styles.problem}>
+        <ScrollView contentContainerStyle={[styles.problem, photo && styles.belowFace]}>
           <Card style={styles.problemCard}>
             <ProblemMessage problem={problem} clientId={client.id} onRetry={onRetry} />
           </Card>
@@ -136,7 +136,6 @@ export function TryOnStage({
 
 const styles = StyleSheet.create({
   stage: { overflow: 'hidden', backgroundColor: colours.productBackground },
-  dimmed: { opacity: 0.35 },
   problem: {
     flexGrow: 1,
     alignItems: 'center',
@@ -144,6 +143,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingTop: spacing.xxxl + spacing.lg,
   },
+  belowFace: { justifyContent: 'flex-end' },
   problemCard: { width: '100%', maxWidth: 420 },
   topBar: {
     position: 'absolute',

@@ -41,23 +41,29 @@ interface GltfDefinition {
   extensionsRequired?: string[];
   buffers?: { uri?: string }[];
   textures?: { source?: number; extensions?: unknown }[];
-  images?: { bufferView?: number; mimeType?: string }[];
+  images?: { bufferView?: number; uri?: string; mimeType?: string }[];
 }
 
 /** Draco, Meshopt and KTX2 need WebAssembly, and expo-gl decodes only JPEG and PNG. */
 const SUPPORTED_EXTENSION_PATTERN = /^KHR_(materials_|mesh_quantization|texture_transform|lights_)/;
+const DATA_URI_PATTERN = /^data:([^;,]*);base64,(.*)$/;
 const IMAGE_EXTENSIONS: Record<string, string> = { 'image/jpeg': 'jpg', 'image/png': 'png' };
 
 async function readImage(parser: GLTFParser, textureIndex: number): Promise<EmbeddedImage | null> {
   const { textures = [], images = [] } = parser.json as GltfDefinition;
   const imageIndex = textures[textureIndex].source ?? -1;
-  const { bufferView, mimeType = '' } = images[imageIndex] ?? {};
+  const { bufferView, uri = '', mimeType: declaredType = '' } = images[imageIndex] ?? {};
+  const [, mimeType = declaredType, base64] = DATA_URI_PATTERN.exec(uri) ?? [];
   const extension = IMAGE_EXTENSIONS[mimeType];
-  if (bufferView === undefined || !extension) {
-    return null;
+  if (extension && base64) {
+    const bytes = Uint8Array.from(atob(base64), character => character.charCodeAt(0));
+    return { imageIndex, extension, bytes };
   }
-  const buffer = (await parser.getDependency('bufferView', bufferView)) as ArrayBuffer;
-  return { imageIndex, extension, bytes: new Uint8Array(buffer) };
+  if (extension && bufferView !== undefined) {
+    const buffer = (await parser.getDependency('bufferView', bufferView)) as ArrayBuffer;
+    return { imageIndex, extension, bytes: new Uint8Array(buffer) };
+  }
+  return null;
 }
 
 /**
@@ -73,7 +79,7 @@ function createOfflinePlugin(
   if (unsupported) {
     throw new Error(`The model requires the unsupported extension ${unsupported}`);
   }
-  if (buffers.some(buffer => buffer.uri !== undefined)) {
+  if (buffers.some(({ uri }) => uri !== undefined && !DATA_URI_PATTERN.test(uri))) {
     throw new Error('The model has a buffer outside the GLB');
   }
   // The loader's WebP, AVIF and KTX2 plugins would otherwise take these textures first.

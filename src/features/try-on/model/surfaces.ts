@@ -1,4 +1,4 @@
-import { Color, MathUtils, type Texture } from 'three';
+import { Color, type Texture } from 'three';
 import type { Frame, FrameVariant } from '../../../api/types';
 import type { FramePart } from './frameModel';
 
@@ -27,6 +27,7 @@ const CRYSTAL_OPACITY = 0.3;
 const CLEAR_OPACITY = 0.08;
 /** The eyes stay faintly visible through the darkest sun lens. */
 const MAX_LENS_OPACITY = 0.88;
+const MIN_CLEAR_LENS_BRIGHTNESS = 0.7;
 const MATTE_PATTERN = /\bmatte?\b/i;
 const MATTE_ROUGHNESS = 0.75;
 const MAX_POLISHED_ROUGHNESS = 0.35;
@@ -35,16 +36,12 @@ const MAX_POLISHED_ROUGHNESS = 0.35;
 function getOpacity({ role, colour, opacity, transmission }: FramePart): number {
   const { r, g, b } = colour.clone().convertLinearToSRGB();
   const absorption = Math.max(1 - transmission * ((r + g + b) / 3), CLEAR_OPACITY);
-  const isUnmarkedSunLens = role === 'lens' && opacity * absorption > MAX_LENS_OPACITY;
-  if (isUnmarkedSunLens) {
-    // An opaque lens that is nearly white is a clear one whose exporter dropped the glass.
-    return MathUtils.lerp(
-      MAX_LENS_OPACITY,
-      CLEAR_OPACITY,
-      MathUtils.smoothstep(Math.min(r, g, b), 0.6, 0.8),
-    );
+  const partOpacity = opacity * absorption;
+  if (role !== 'lens' || partOpacity <= MAX_LENS_OPACITY) {
+    return partOpacity;
   }
-  return opacity * absorption;
+  // An opaque lens that is nearly white is a clear one that was exported without its transparency.
+  return Math.min(r, g, b) > MIN_CLEAR_LENS_BRIGHTNESS ? CLEAR_OPACITY : MAX_LENS_OPACITY;
 }
 
 export function getSurface(

@@ -19,6 +19,11 @@ export interface FramePose {
 const PANTOSCOPIC_TILT_DEG = 8;
 /** Without a PD, the lens boxes span this many eye distances. */
 const EYE_DISTANCES_PER_FRAME = 2.1;
+/**
+ * The outer edges of the lenses are about 10 mm nearer to the camera than the pupils. This cancels
+ * their enlargement, which depends on an assumed distance, so the PD alone converts mm to pixels.
+ */
+const PERSPECTIVE_CORRECTION = (CAMERA_DISTANCE_MM - 10) / CAMERA_DISTANCE_MM;
 
 function createScaleMatrix(scale: number): Matrix4 {
   return new Matrix4().makeScale(scale, scale, scale);
@@ -45,7 +50,7 @@ export function placeFrame(pose: FacePose, spanMm: number, placement: Placement)
     .multiply(new Matrix4().makeTranslation(pose.frameOrigin))
     .multiply(new Matrix4().makeRotationZ(roll))
     .multiply(new Matrix4().makeRotationX(tilt))
-    .multiply(createScaleMatrix(baseScale * frameScale));
+    .multiply(createScaleMatrix(PERSPECTIVE_CORRECTION * baseScale * frameScale));
   const headToFrame = frameMatrix.clone().invert().multiply(headMatrix);
   return {
     frameMatrix,
