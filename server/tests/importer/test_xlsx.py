@@ -9,6 +9,10 @@ from tests.helpers import build_workbook, encode_workbook
 
 HEADER = ["Code", "Eye", "DBL", "Temple", "Colour", "Price"]
 EUR = ("--currency", "EUR")
+# Each entity expands to ten of the previous one.
+ENTITY_EXPANSION = b'<!DOCTYPE worksheet [<!ENTITY e0 "text">%s]>' % b"".join(
+    b'<!ENTITY e%d "%s">' % (level + 1, b"&e%d;" % level * 10) for level in range(9)
+)
 
 
 def build_sheet_rows(code="A1", price=100):
@@ -153,7 +157,7 @@ def test_workbook_that_inflates_past_the_limit_is_refused(get_refusal, monkeypat
     ("old_xml", "new_xml"),
     [
         pytest.param(b"</sheetData>", b"<row", id="malformed"),
-        pytest.param(b"<worksheet", b'<!DOCTYPE a [<!ENTITY b "c">]><worksheet', id="entities"),
+        pytest.param(b"<worksheet", ENTITY_EXPANSION + b'<worksheet a="&e9;"', id="entities"),
     ],
 )
 def test_invalid_sheet_xml_is_refused(get_refusal, old_xml, new_xml):
