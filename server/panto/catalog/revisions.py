@@ -12,7 +12,9 @@ INITIAL_REVISION = datetime(1970, 1, 1, tzinfo=UTC)
 
 
 def get_newest_revision() -> datetime:
-    return db.session.scalar(select(func.max(CatalogRevision.created_at))) or INITIAL_REVISION
+    revision = db.session.scalar(select(func.max(CatalogRevision.created_at))) or INITIAL_REVISION
+    # Arithmetic in the database's time zone is wrong in the hour that daylight saving repeats.
+    return revision.astimezone(UTC)
 
 
 def is_known_revision(revision: datetime) -> bool:

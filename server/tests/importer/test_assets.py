@@ -2,7 +2,7 @@ import hashlib
 import io
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms
 
 from panto.catalog.importer import asset_paths, assets, images
 from tests.helpers import build_row, encode_glb, encode_image
@@ -52,6 +52,17 @@ def test_picture_is_resized_for_gallery_and_grid(import_image, url_key, expected
 )
 def test_picture_becomes_rgb_on_the_app_background(import_image, source, expected_pixel):
     assert import_image(source).getpixel((0, 0)) == pytest.approx(expected_pixel, abs=2)
+
+
+@pytest.mark.parametrize(
+    "profile",
+    [ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes(), b"damaged"],
+    ids=["valid", "damaged"],
+)
+def test_picture_with_a_colour_profile_keeps_its_colour(import_image, profile):
+    image = import_image(encode_image(colour=(200, 40, 40), icc_profile=profile))
+
+    assert image.getpixel((0, 0)) == pytest.approx((200, 40, 40), abs=2)
 
 
 def test_picture_is_stored_upright_without_metadata(import_image):

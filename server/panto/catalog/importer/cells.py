@@ -18,7 +18,7 @@ FULL_WIDTH_TO_ASCII = {code + 0xFEE0: code for code in range(0x21, 0x7F)}
 PROTECTED_TEXT = re.compile(r"=\"([^\"]*)\"|'(\d[^']*)")
 SPREADSHEET_ERROR = re.compile(r"#(REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|SPILL!|N/A|#+)")
 FIXED_NUMBER_FORMAT = re.compile(r"(0+)(?:\.(0+))?")
-PLACEHOLDERS = {"", "-", "--", "–", "—", "n/a", "n.a.", "null", "nan"}
+PLACEHOLDERS = {"", "-", "--", "–", "—", "n/a", "n.a.", "null"}
 
 
 @dataclass(frozen=True)

@@ -2,6 +2,7 @@
 
 import io
 import warnings
+from contextlib import suppress
 
 from PIL import Image, ImageCms, ImageOps
 
@@ -32,7 +33,7 @@ def decode_image(content: bytes, formats: tuple[str, ...] = SOURCE_FORMATS) -> I
             return convert_to_srgb(image)
     except Image.DecompressionBombError as error:
         raise too_large_error from error
-    except (OSError, SyntaxError, ValueError, ImageCms.PyCMSError) as error:
+    except (OSError, SyntaxError, ValueError) as error:
         raise InvalidValueError(f"is not a readable {' or '.join(formats)} image") from error
     raise too_large_error
 
@@ -44,10 +45,12 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
         image = image.point(lambda value: value / 256).convert("L")
     if (profile := image.info.get("icc_profile")) and image.mode in ("RGB", "RGBA", "CMYK"):
         srgb_profile = ImageCms.createProfile("sRGB")
-        image = (
-            ImageCms.profileToProfile(image, io.BytesIO(profile), srgb_profile, outputMode=mode)
-            or image
-        )
+        # A damaged profile is ignored, as image viewers do.
+        with suppress(ImageCms.PyCMSError):
+            image = (
+                ImageCms.profileToProfile(image, io.BytesIO(profile), srgb_profile, outputMode=mode)
+                or image
+            )
     image = image.convert(mode)
     image.info.clear()
     return image

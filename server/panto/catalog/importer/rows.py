@@ -60,12 +60,19 @@ class RowReader:
             row = Row(table, row_number, values={})
             row_problems = self.parse_cells(row, cells)
             if not row_problems:
-                self.rows.append(row)
+                self.add_row(row)
             elif is_annotation(cells, table.header):
                 location = describe_row(table.sheet_name, row_number)
                 self.summary.ignored[f"{location}, a heading, note or total"] += 1
             else:
                 self.problems += row_problems
+
+    def add_row(self, row: Row) -> None:
+        for column in (Column.SHAPE, Column.MATERIAL):
+            if isinstance(term := row.values.get(column), UnknownTerm):
+                self.summary.ignored[f"unknown {column} {term.text!r}"] += 1
+                row.values[column] = None
+        self.rows.append(row)
 
     def parse_cells(self, row: Row, cells: Sequence[Cell]) -> list[RowProblem]:
         """Fill `row.values`, and return the row's problems."""
@@ -78,14 +85,10 @@ class RowReader:
         causes: dict[Column, str] = {}
         for column, (index,) in header.indexes.items():
             try:
-                value = self.parse_cell(column, cells[index] if index < len(cells) else "")
+                cell = cells[index] if index < len(cells) else ""
+                row.values[column] = self.parse_cell(column, cell)
             except InvalidValueError as error:
                 causes[column] = str(error)
-                continue
-            if isinstance(value, UnknownTerm):
-                self.summary.ignored[f"unknown {column} {value.text!r}"] += 1
-                value = None
-            row.values[column] = value
         if row.values.get(Column.CODE) is None:
             causes.setdefault(Column.CODE, "the value is missing")
         if causes.keys().isdisjoint([Column.SIZE, *MEASUREMENT_COLUMNS]):
