@@ -57,7 +57,7 @@ function AndroidDatePicker({
       onError: () => cancelSelection(),
     });
     return () => {
-      DateTimePickerAndroid.dismiss('date');
+      void DateTimePickerAndroid.dismiss('date');
     };
   }, [initialDate, maximumDate]);
 
