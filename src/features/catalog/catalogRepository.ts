@@ -86,7 +86,7 @@ async function findSinglePassKeys(
   const order = getMatchOrder(query);
   const rows = await executor.selectRows<{ rowid: number; total: number }>(
     `WITH matches AS MATERIALIZED (
-       SELECT ${INDEXED_COLUMNS} FROM ${getMatchSource(query.filter)}
+       SELECT ${INDEXED_COLUMNS} FROM ${getMatchSource(query.filter, 'frames_by_attributes')}
        WHERE ${condition.sql} LIMIT ${SINGLE_PASS_LIMIT}
      )
      SELECT rowid, (SELECT count(*) FROM matches) AS total FROM matches

@@ -144,14 +144,22 @@ export function getMatchCondition(criteria: CatalogCriteria): SqlFragment {
   ]);
 }
 
-/** Returns the FROM clause that reads the fewest rows for `filter`. */
-export function getMatchSource(filter: CatalogFilter): string {
+/**
+ * Returns the FROM clause that reads the fewest rows for `filter`, or `scanIndex` if no index
+ * narrows it. `frames_by_supplier` checks visibility once per supplier, which suits many matches.
+ * `frames_by_attributes` checks it once per match but scans faster, which suits few.
+ */
+export function getMatchSource(
+  filter: CatalogFilter,
+  scanIndex: 'frames_by_supplier' | 'frames_by_attributes' = 'frames_by_supplier',
+): string {
   if (filter.isInStore) {
     return 'frames NOT INDEXED';
   }
-  return hasAttributeSelection(filter) && filter.supplierId.length === 0
-    ? 'frames INDEXED BY frames_by_attributes'
-    : 'frames INDEXED BY frames_by_supplier';
+  if (filter.supplierId.length > 0) {
+    return 'frames INDEXED BY frames_by_supplier';
+  }
+  return `frames INDEXED BY ${hasAttributeSelection(filter) ? 'frames_by_attributes' : scanIndex}`;
 }
 
 /** Returns the ORDER BY terms. Prices sort within each currency, the store's first. */

@@ -35,10 +35,8 @@ function countGroups<Value>(
 ): Promise<{ value: Value; count: number }[]> {
   const { sql, parameters } = getMatchCondition(criteria);
   // An index that starts with `column` yields the groups without sorting.
-  const source =
-    column === 'attributeCode' && !criteria.filter.isInStore && !criteria.filter.supplierId.length
-      ? 'frames INDEXED BY frames_by_attributes'
-      : getMatchSource(criteria.filter);
+  const index = column === 'attributeCode' ? 'frames_by_attributes' : 'frames_by_supplier';
+  const source = getMatchSource(criteria.filter, index);
   return executor.selectRows(
     `SELECT ${column} AS value, count(*) AS count FROM ${source} WHERE ${sql} GROUP BY ${column}`,
     parameters,

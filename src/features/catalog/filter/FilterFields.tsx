@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
@@ -35,11 +35,17 @@ export function FilterFields({
   const focusedRowKey = useRef<string | null>(null);
 
   /** The sheet shrinks when the keyboard opens, which can leave the focused field below it. */
-  function revealFocusedRow(): void {
+  const revealFocusedRow = useCallback(() => {
     if (focusedRowKey.current !== null && Keyboard.isVisible()) {
       scrollView.current?.scrollTo({ y: rowOffsets.current[focusedRowKey.current] });
     }
-  }
+  }, []);
+
+  // iOS shrinks the sheet before this event, and Android after it.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedRow);
+    return () => subscription.remove();
+  }, [revealFocusedRow]);
 
   function renderInputRow(key: string, children: ReactNode): ReactElement {
     return (

@@ -6,6 +6,8 @@ import type { CatalogQuery } from '../catalogFilter';
 import { PAGE_SIZE } from '../catalogRepository';
 import { FrameRow, type OpenResult } from './FrameRow';
 
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
+
 interface FrameGridProps {
   query: CatalogQuery;
   total: number;
@@ -42,6 +44,7 @@ export const FrameGrid = memo(function FrameGrid({
       keyExtractor={String}
       renderItem={({ item }) => <FrameRow query={query} startIndex={item} onOpen={onOpen} />}
       initialScrollIndex={initialRow || undefined}
+      viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={recordTopIndex}
       onEndReached={() => setRevealedCount(rowCount * columnCount + PAGE_SIZE)}
       onEndReachedThreshold={2}
