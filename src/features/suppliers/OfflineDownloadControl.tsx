@@ -1,21 +1,18 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
 import { useAccountSelector } from '../../store/hooks';
-import { describeSaveError } from '../../store/localApi';
 import { sizes, spacing } from '../../theme';
-import { useSetSupplierOfflineMutation } from '../sync/files/fileEndpoints';
 import type { OfflineDownload } from '../sync/files/pinnedFrameRepository';
-import { useFileCache } from '../sync/useFileCache';
 import { useSyncStatus } from '../sync/useSyncStatus';
+import type { SupplierSummary } from './supplierRepository';
+import { useOfflineDownloadActions } from './useOfflineDownloadActions';
 
 interface DownloadProgressProps {
   name: string;
@@ -56,34 +53,21 @@ function DownloadProgress({ name, download, onCancel }: DownloadProgressProps): 
 }
 
 interface OfflineDownloadControlProps {
-  supplierId: string;
-  name: string;
+  supplier: SupplierSummary;
   /** Undefined unless the supplier was chosen for offline use. */
   download: OfflineDownload | undefined;
+  /** Asks to end a finished download. */
+  onEndRequest(supplier: SupplierSummary): void;
 }
 
 export function OfflineDownloadControl({
-  supplierId,
-  name,
+  supplier,
   download,
+  onEndRequest,
 }: OfflineDownloadControlProps): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const fileCache = useFileCache();
-  const [setSupplierOffline] = useSetSupplierOfflineMutation();
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-
-  async function setOffline(isOffline: boolean): Promise<void> {
-    setIsConfirmingRemoval(false);
-    try {
-      await setSupplierOffline({ supplierId, isOffline }).unwrap();
-      if (!isOffline) {
-        await fileCache.evictFiles();
-      }
-    } catch (error) {
-      showToast({ message: describeSaveError(error), isError: true });
-    }
-  }
+  const { startDownload, endDownload } = useOfflineDownloadActions();
+  const { id, name } = supplier;
 
   if (!download) {
     return (
@@ -93,42 +77,28 @@ export function OfflineDownloadControl({
         icon="cloud-download-outline"
         variant="outlined"
         size="small"
-        onPress={() => void setOffline(true)}
+        onPress={() => startDownload(id)}
       />
     );
   }
   if (download.downloadedFrameCount < download.frameCount) {
-    return (
-      <DownloadProgress name={name} download={download} onCancel={() => void setOffline(false)} />
-    );
+    return <DownloadProgress name={name} download={download} onCancel={() => endDownload(id)} />;
   }
   return (
-    <>
-      <Touchable
-        aria-label={t('suppliers.offline.readyLabel', { name })}
-        onPress={() => setIsConfirmingRemoval(true)}
-        style={styles.ready}
-      >
-        <Icon name="checkmark-circle" size={18} colour="success" />
-        <Text variant="caption" colour="success">
-          {t('suppliers.offline.ready')}
-        </Text>
-      </Touchable>
-      {isConfirmingRemoval && (
-        <ConfirmDialog
-          icon="cloud-offline-outline"
-          title={t('suppliers.offline.removeTitle', { name })}
-          message={t('suppliers.offline.removeMessage')}
-          confirmLabel={t('suppliers.offline.remove')}
-          onConfirm={() => void setOffline(false)}
-          onCancel={() => setIsConfirmingRemoval(false)}
-        />
-      )}
-    </>
+    <Touchable
+      aria-label={t('suppliers.offline.readyLabel', { name })}
+      onPress={() => onEndRequest(supplier)}
+      style={styles.ready}
+    >
+      <Icon name="checkmark-circle" size={18} colour="success" />
+      <Text variant="caption" colour="success">
+        {t('suppliers.offline.ready')}
+      </Text>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  progress: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
   ready: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: sizes.touchTarget },
 });

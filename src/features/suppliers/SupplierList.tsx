@@ -16,11 +16,17 @@ import { useSeenSuppliers } from './useSeenSuppliers';
 interface SupplierListProps {
   suppliers: SupplierSummary[];
   onToggle(supplier: SupplierSummary, isEnabled: boolean): void;
+  onEndDownloadRequest(supplier: SupplierSummary): void;
   /** Scrolls with the list, above the search field. */
   children: ReactNode;
 }
 
-export function SupplierList({ suppliers, onToggle, children }: SupplierListProps): ReactElement {
+export function SupplierList({
+  suppliers,
+  onToggle,
+  onEndDownloadRequest,
+  children,
+}: SupplierListProps): ReactElement {
   const { t } = useTranslation();
   const { gutter } = useWindowLayout();
   const { data: downloads } = useGetOfflineDownloadsQuery();
@@ -79,6 +85,7 @@ export function SupplierList({ suppliers, onToggle, children }: SupplierListProp
             supplier={item}
             download={downloads?.[item.id]}
             onToggle={onToggle}
+            onEndDownloadRequest={onEndDownloadRequest}
             onNewSupplierShown={noteSupplierShown}
           />
         </View>

@@ -14,6 +14,7 @@ import type { SupplierSummary } from './supplierRepository';
 import { isInView } from './supplierViews';
 
 export const THUMBNAIL_SIZE = { width: 92, height: 60 } as const;
+const COMPACT_THUMBNAIL_SIZE = { width: 64, height: 48 } as const;
 
 function describeSupplier(supplier: SupplierSummary): string {
   const { isActive, frameCount, tryOnFrameCount, shortlistItemCount } = supplier;
@@ -32,6 +33,7 @@ interface SupplierRowProps {
   supplier: SupplierSummary;
   download: OfflineDownload | undefined;
   onToggle(supplier: SupplierSummary, isEnabled: boolean): void;
+  onEndDownloadRequest(supplier: SupplierSummary): void;
   onNewSupplierShown(supplierId: string): void;
 }
 
@@ -39,6 +41,7 @@ export const SupplierRow = memo(function SupplierRowContent({
   supplier,
   download,
   onToggle,
+  onEndDownloadRequest,
   onNewSupplierShown,
 }: SupplierRowProps): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +56,11 @@ export const SupplierRow = memo(function SupplierRowContent({
   }, [id, isNew, onNewSupplierShown]);
 
   const downloadControl = isOffered && supplier.frameCount > 0 && (
-    <OfflineDownloadControl supplierId={id} name={name} download={download} />
+    <OfflineDownloadControl
+      supplier={supplier}
+      download={download}
+      onEndRequest={onEndDownloadRequest}
+    />
   );
   return (
     <View style={styles.row}>
@@ -67,7 +74,7 @@ export const SupplierRow = memo(function SupplierRowContent({
         <View style={styles.texts}>
           <View style={styles.nameLine}>
             <Text
-              variant="subheading"
+              variant={isCompact ? 'bodyBold' : 'subheading'}
               colour={isOffered ? 'text' : 'secondaryText'}
               style={styles.name}
             >
@@ -79,7 +86,9 @@ export const SupplierRow = memo(function SupplierRowContent({
             {describeSupplier(supplier)}
           </Text>
         </View>
-        {!isCompact && <View style={styles.inlineDownload}>{downloadControl}</View>}
+        {!isCompact && downloadControl && (
+          <View style={styles.inlineDownload}>{downloadControl}</View>
+        )}
         <Toggle
           // A recycled cell would otherwise animate from the previous supplier's state.
           key={id}
@@ -97,7 +106,7 @@ export const SupplierRow = memo(function SupplierRowContent({
 });
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+  row: { gap: spacing.xs, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   mainLine: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -106,10 +115,16 @@ const styles = StyleSheet.create({
   },
   compactMainLine: { gap: spacing.md, paddingRight: 0 },
   thumbnail: { ...THUMBNAIL_SIZE, borderRadius: radii.sm },
-  compactThumbnail: { width: 64, height: 48 },
+  compactThumbnail: COMPACT_THUMBNAIL_SIZE,
   texts: { flex: 1, gap: 2 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  nameLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
   name: { flexShrink: 1 },
   inlineDownload: { marginRight: spacing.lg },
-  stackedDownload: { alignItems: 'flex-start' },
+  stackedDownload: { flexDirection: 'row', marginLeft: COMPACT_THUMBNAIL_SIZE.width + spacing.md },
 });

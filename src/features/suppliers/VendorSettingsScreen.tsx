@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -9,6 +9,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { useWindowLayout } from '../../theme/useWindowLayout';
 import { useSyncStatus } from '../sync/useSyncStatus';
+import { EndDownloadDialog } from './EndDownloadDialog';
 import { SupplierList } from './SupplierList';
 import { SupplierListPlaceholder } from './SupplierListPlaceholder';
 import { SupplierOverview } from './SupplierOverview';
@@ -64,6 +65,7 @@ export function VendorSettingsScreen({ navigation }: RouteProps<'VendorSettings'
   const { t } = useTranslation();
   const { isCompact } = useWindowLayout();
   const { suppliers, isError, reload, setEnabled, setAllEnabled } = useSupplierChoices();
+  const [downloadToEnd, setDownloadToEnd] = useState<SupplierSummary | null>(null);
   const bulkButtons = suppliers && suppliers.length > 0 && (
     <BulkButtons suppliers={suppliers} onPress={setAllEnabled} />
   );
@@ -76,7 +78,11 @@ export function VendorSettingsScreen({ navigation }: RouteProps<'VendorSettings'
       return <NoSuppliers />;
     }
     return (
-      <SupplierList suppliers={suppliers} onToggle={setEnabled}>
+      <SupplierList
+        suppliers={suppliers}
+        onToggle={setEnabled}
+        onEndDownloadRequest={setDownloadToEnd}
+      >
         <SupplierOverview suppliers={suppliers} />
         {isCompact && bulkButtons}
       </SupplierList>
@@ -89,6 +95,9 @@ export function VendorSettingsScreen({ navigation }: RouteProps<'VendorSettings'
         {!isCompact && bulkButtons}
       </ScreenHeader>
       {renderContent()}
+      {downloadToEnd && (
+        <EndDownloadDialog supplier={downloadToEnd} onClose={() => setDownloadToEnd(null)} />
+      )}
     </Screen>
   );
 }

@@ -81,8 +81,7 @@ export class FileCache {
         this.recordView(url);
       }
       if (this.unpinnedBytes > this.getMaxBytes()) {
-        // The file is usable whether or not the eviction succeeds.
-        this.evictFiles().catch(() => undefined);
+        this.startEviction();
       }
       return path;
     } catch (error) {
@@ -101,8 +100,13 @@ export class FileCache {
     }
   }
 
+  /** Trims the cache to below its limit in the background. A failure only postpones that. */
+  startEviction(): void {
+    this.evictFiles(this.getMaxBytes() * (1 - EVICTION_SHARE)).catch(() => undefined);
+  }
+
   /** Removes unpinned files, least recently viewed first, until `targetBytes` of them are left. */
-  evictFiles(targetBytes = this.getMaxBytes() * (1 - EVICTION_SHARE)): Promise<void> {
+  evictFiles(targetBytes: number): Promise<void> {
     this.unpinnedBytes = 0;
     const eviction = this.lastEviction.then(() => this.runEviction(targetBytes));
     this.lastEviction = eviction.catch(() => undefined);
