@@ -22,19 +22,25 @@ function importScripts(scriptPath: string): void {
   Object.assign(globalThis, { ModuleFactory });
 }
 
+/** LiteRT always asks for a WebGPU device, and warns unless the adapter answers. */
+const gpuWithoutDevice = {
+  requestAdapter: async () => ({
+    limits: {},
+    features: new Set(),
+    requestDevice: async () => null,
+  }),
+};
+
 /** LiteRT supports pages and workers, so this gives Node the globals of a worker. */
-async function loadRuntime(): Promise<void> {
+function loadRuntime(): Promise<unknown> {
   const discardLog = (): void => undefined;
   const Module = { print: discardLog, printErr: discardLog };
   Object.assign(globalThis, { self: globalThis, importScripts, Module });
-  // The loader warns that Node has no WebGPU, which the CPU backend does not use.
-  const { warn } = console;
-  console.warn = discardLog;
-  try {
-    await loadLiteRt(RUNTIME_DIRECTORY);
-  } finally {
-    console.warn = warn;
-  }
+  Object.defineProperty(globalThis, 'navigator', {
+    configurable: true,
+    value: { userAgent: 'Node.js', gpu: gpuWithoutDevice },
+  });
+  return loadLiteRt(RUNTIME_DIRECTORY);
 }
 
 export const nodeFaceModelService = createLiteRtFaceModels({

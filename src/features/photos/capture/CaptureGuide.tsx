@@ -46,10 +46,10 @@ export function CaptureGuide({ angle }: { angle: PhotoAngle }): ReactElement {
             gradientUnits="userSpaceOnUse"
             cx={centreX}
             cy={(crownY + chinY) / 2}
-            r={0.62 * faceHeight}
+            r={0.75 * faceHeight}
           >
-            <Stop offset={0.6} stopColor={colours.darkScreen} stopOpacity={0.35} />
-            <Stop offset={1} stopColor={colours.darkScreen} stopOpacity={0.74} />
+            <Stop offset={0.4} stopColor={colours.darkScreen} stopOpacity={0.52} />
+            <Stop offset={1} stopColor={colours.darkScreen} stopOpacity={0.76} />
           </RadialGradient>
         </Defs>
         <Path d={`M0 0H${width}V${height}H0Z${outline}`} fill="url(#vignette)" fillRule="evenodd" />

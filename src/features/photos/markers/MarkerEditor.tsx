@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   panel: { overflow: 'hidden', borderRadius: radii.lg, backgroundColor: colours.screen },
   sidePanel: { width: PANEL_WIDTH },
   // A fixed share, so that the photo does not resize under the finger when the texts change.
-  bottomPanel: { height: '50%', maxHeight: 480 },
+  bottomPanel: { height: '50%', maxHeight: 450 },
   panelContent: { gap: spacing.lg },
   heading: { gap: spacing.xs },
   footer: { gap: spacing.sm, borderTopWidth: 1, borderTopColor: colours.hairline },

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { MarkerName } from '../../src/features/photos/markers/markers';
-import { getButton } from '../support/steps';
+import { getButton } from './steps';
 
 /** Starts on a camera step and picks `buffer` from the photo library. */
 export async function importPhoto(page: Page, buffer: Buffer): Promise<void> {
