@@ -4,11 +4,11 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import groundTruth from '../dev/portraits/ground-truth.json';
 import { buildTestModel } from '../dev/testing/frameModels';
-import { getMarkerCentre, startMarkerDrag } from './photos/steps';
+import { getMarkerCentre, startMarkerDrag } from './support/photoSteps';
 import { expect, test } from './support/fixtures';
 import { getButton, openCatalog } from './support/steps';
-import { getSpan, isBlue, isGreen, isRed, readStagePixels, type Rgb } from './try-on/stagePixels';
-import { leaveTryOn, openTryOn, preparePhotographedClient, showSidePhoto } from './try-on/steps';
+import { getSpan, isBlue, isGreen, isRed, readStagePixels, type Rgb } from './support/stagePixels';
+import { leaveTryOn, openTryOn, preparePhotographedClient, showSidePhoto } from './support/tryOnSteps';
 
 const { views } = groundTruth;
 const SITTERS = [

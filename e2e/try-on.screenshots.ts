@@ -1,44 +1,40 @@
-import type { Page } from '@playwright/test';
 import { setOffline } from './support/device';
-import { test } from './support/fixtures';
-import { getButton, openFrame } from './support/steps';
+import { expect, test } from './support/fixtures';
+import { captureSizes } from './support/screenshots';
+import { addClient, getButton, openCatalog, openFrame, signInAndSetUp } from './support/steps';
 import {
   getRadio,
-  leaveTryOn,
   pinchFrame,
   preparePhotographedClient,
   showSidePhoto,
   waitForPicture,
-} from './try-on/steps';
+} from './support/tryOnSteps';
 
-async function captureSizes(page: Page, name: string): Promise<void> {
-  for (const [width, height] of [
-    [390, 844],
-    [820, 1180],
-    [1180, 820],
-  ]) {
-    await page.setViewportSize({ width, height });
-    await page.waitForTimeout(1500);
-    await page.screenshot({ path: `screenshots/try-on-${name}-${width}.png` });
-  }
-}
-
-test('try-on with photos', async ({ page }) => {
+test('Try-On for a client with photos', async ({ page }) => {
+  test.slow();
   await preparePhotographedClient(page);
   await getButton(page, /^Camden,/).click();
   await getButton(page, 'Try on').click();
-  await waitForPicture(page, /front photo/);
-  await captureSizes(page, 'front');
+  await waitForPicture(page, /on the front photo$/);
+  await captureSizes(page, 'try-on-front');
+
   await showSidePhoto(page);
   await pinchFrame(page, 1.3);
-  await getButton(page, 'Save snapshot').click();
-  await captureSizes(page, 'side');
+  await expect(page.getByText(/^Resized/)).toBeVisible();
+  await captureSizes(page, 'try-on-side-resized');
+
   await setOffline(page, true);
   await getRadio(page, 'Colette').click();
-  await captureSizes(page, 'offline');
-  await setOffline(page, false);
-  await leaveTryOn(page);
+  await expect(page.getByText('Connect to try on this frame')).toBeVisible();
+  await captureSizes(page, 'try-on-offline');
+});
+
+test('Try-On for a frame without a model', async ({ page }) => {
+  await signInAndSetUp(page);
+  await addClient(page);
+  await openCatalog(page);
   await openFrame(page, 'Ashby');
   await getButton(page, 'Try on').click();
-  await captureSizes(page, 'no-model');
+  await expect(page.getByText('Choose another frame to try on.')).toBeVisible();
+  await captureSizes(page, 'try-on-no-model');
 });

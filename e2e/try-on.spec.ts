@@ -10,7 +10,7 @@ import {
   isBlack,
   readFramePixels,
   readStagePixels,
-} from './try-on/stagePixels';
+} from './support/stagePixels';
 import {
   dragFrame,
   getRadio,
@@ -21,7 +21,7 @@ import {
   preparePhotographedClient,
   showSidePhoto,
   waitForPicture,
-} from './try-on/steps';
+} from './support/tryOnSteps';
 
 const { womanFront, womanSide } = groundTruth.views;
 
@@ -129,7 +129,7 @@ test('a pinch resizes the frame and relabels it until it is reset', async ({ pag
   await openTryOn(page, 'Marlow');
   const initialHeight = getSpan((await readFramePixels(page)).map(({ y }) => y));
 
-  await pinchFrame(page, 1.4);
+  await pinchFrame(page, 1.5);
   await expect(page.getByText(/^Resized 1\d\d%$/)).toBeVisible();
   const pinchedHeight = getSpan((await readFramePixels(page)).map(({ y }) => y));
   await getButton(page, 'Reset').click();
@@ -177,4 +177,14 @@ test('offline, a frame that was tried before is still drawn', async ({ page }) =
   await waitForPicture(page, /^Marlow in Havana/);
 
   expect((await readFramePixels(page)).length).toBeGreaterThan(5000);
+});
+
+test('the frame is drawn again after the tablet is rotated', async ({ page }) => {
+  await openTryOn(page, 'Marlow');
+
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await expect(getStage(page).locator('canvas')).toHaveAttribute('width', '820');
+  await waitForPicture(page, /^Marlow in Havana/);
+
+  expect((await readFramePixels(page)).length).toBeGreaterThan(3000);
 });

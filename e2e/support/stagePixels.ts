@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { getStage } from './steps';
+import { getStage } from './tryOnSteps';
 
 export type Rgb = [red: number, green: number, blue: number];
 

@@ -6,7 +6,7 @@ import {
   openCatalog,
   openFrame,
   signInAndSetUp,
-} from '../support/steps';
+} from './steps';
 
 interface Sitter {
   person?: 'woman' | 'man';
