@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { openVendorSettings } from './suppliers/steps';
+import { openVendorSettings } from './support/supplierSteps';
 import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getButton, openCatalog, openFrame, signInAndSetUp } from './support/steps';

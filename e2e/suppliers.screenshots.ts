@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { API_PATH } from '../dev/preview/apiPath';
-import { getSupplierToggle, openVendorSettings } from './suppliers/steps';
+import { getSupplierToggle, openVendorSettings } from './support/supplierSteps';
 import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getButton, openCatalog, signInAndSetUp } from './support/steps';

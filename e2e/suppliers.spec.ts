@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { addClient, getButton, openCatalog, openFrame, signInAndSetUp } from './support/steps';
-import { getSupplierToggle, openVendorSettings, toggleSupplier } from './suppliers/steps';
+import { getSupplierToggle, openVendorSettings, toggleSupplier } from './support/supplierSteps';
 
 test('acceptance 5: a disabled supplier leaves the catalog, and returns when enabled', async ({
   page,

@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { getButton } from '../support/steps';
+import { getButton } from './steps';
 
 export function getSupplierToggle(page: Page, name: string): Locator {
   return page.getByRole('switch', { name, exact: true });
