@@ -1,17 +1,17 @@
 import type { Page } from '@playwright/test';
 import { API_PATH } from '../dev/preview/apiPath';
 import { getSupplierToggle, openVendorSettings } from './support/supplierSteps';
-import { setOffline } from './support/device';
+import { setOffline, setSwitch } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getButton, openCatalog, signInAndSetUp } from './support/steps';
 import { captureSizes } from './support/screenshots';
 
 const LONG_NAME = 'Lunetterie Internationale des Hautes-Alpes et du Pays Basque';
 
-/** Lets `allowedCount` requests under `path` through and leaves the later ones unanswered. */
-async function stallRequests(page: Page, path: string, allowedCount = 0): Promise<void> {
+/** Lets `allowedCount` downloads through and leaves the later ones unanswered. */
+async function stallDownloads(page: Page, allowedCount: number): Promise<void> {
   let requestCount = 0;
-  await page.route(`**${API_PATH}${path}`, async route => {
+  await page.route(`**${API_PATH}/files/*`, async route => {
     if (++requestCount <= allowedCount) {
       await route.fallback();
     }
@@ -31,19 +31,17 @@ test('Vendor Settings with suppliers', async ({ page, runFlask }) => {
   await getButton(page, 'Sync now').click();
   await expect(page.getByText(LONG_NAME)).toBeVisible();
   await expect(getButton(page, 'Undo')).toBeHidden();
-  await stallRequests(page, '/files/*', 30);
+  await stallDownloads(page, 30);
   await getButton(page, 'Download for offline: Maison Clair').click();
+  await expect(getButton(page, 'Cancel download: Maison Clair')).toBeVisible();
   await captureSizes(page, 'vendor-settings');
 
   await setOffline(page, true);
   await expect(page.getByText(/^Paused offline/)).toBeVisible();
   await captureSizes(page, 'vendor-settings-offline');
 
-  await page.getByRole('searchbox').fill('ai');
-  await captureSizes(page, 'vendor-settings-search');
-  await getButton(page, 'Clear search').click();
-
   await getButton(page, 'Ready offline: Alder & Finch').click();
+  await expect(getButton(page, 'Stop keeping')).toBeVisible();
   await captureSizes(page, 'vendor-settings-end-download');
   await getButton(page, 'Cancel').click();
 
@@ -52,13 +50,23 @@ test('Vendor Settings with suppliers', async ({ page, runFlask }) => {
   await captureSizes(page, 'vendor-settings-no-match');
 });
 
-test('Vendor Settings before the first sync', async ({ page }) => {
-  await stallRequests(page, '/suppliers*');
+test('Vendor Settings loading and failing to load', async ({ page }) => {
   await signInAndSetUp(page);
-  await page.reload();
+  await setSwitch(page, 'databaseFault', 'fail');
   await getButton(page, 'Vendors').click();
-  await captureSizes(page, 'vendor-settings-loading');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureSizes(page, 'vendor-settings-error');
 
+  await setSwitch(page, 'databaseFault', 'stall');
+  await getButton(page, 'Try again').click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureSizes(page, 'vendor-settings-loading');
+});
+
+test('Vendor Settings before the first sync', async ({ page }) => {
+  await page.route(`**${API_PATH}/suppliers*`, route => route.abort());
+  await signInAndSetUp(page);
+  await getButton(page, 'Vendors').click();
   await expect(page.getByText(/^No suppliers available/)).toBeVisible();
   await captureSizes(page, 'vendor-settings-empty');
 });
@@ -69,5 +77,6 @@ test('Catalog offline without cached pictures', async ({ page }) => {
   await setOffline(page, true);
   await getButton(page, 'Back').click();
   await openCatalog(page);
+  await expect(page.getByText('60 frames')).toBeVisible();
   await captureSizes(page, 'catalog-offline-uncached');
 });
