@@ -1,4 +1,4 @@
-// The order matters: `expo` installs TextDecoder and fetch, and three loads after the polyfill.
+// The order matters: `expo` installs TextDecoder and fetch, and three loads after the polyfills.
 import { registerRootComponent } from 'expo';
 import './src/platform/native/polyfills';
 import { App } from './App';
