@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, maxWidths, radii, spacing, type ToneName } from '../theme';
 import { useWindowLayout } from '../theme/useWindowLayout';
 import { EnterTransition } from './EnterTransition';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+import { ShortFormScrollView } from './ShortFormScrollView';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -33,8 +34,7 @@ export function Dialog({ label, onDismiss, children }: DialogProps): ReactElemen
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <ShortFormScrollView
           contentContainerStyle={[
             styles.scrollContent,
             { paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg },
@@ -43,7 +43,7 @@ export function Dialog({ label, onDismiss, children }: DialogProps): ReactElemen
           <EnterTransition style={[styles.dialog, isCompact && styles.compactDialog]}>
             {children}
           </EnterTransition>
-        </ScrollView>
+        </ShortFormScrollView>
       </KeyboardAvoidingView>
     </Modal>
   );

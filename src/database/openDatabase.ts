@@ -2,6 +2,16 @@ import type { SqlConnection, SqliteService } from '../platform/sqlite';
 import { createDatabase, type Database, runAtomically } from './Database';
 import { migrations as allMigrations } from './migrations';
 
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  -- Overwrites the pages of a deleted client.
+  PRAGMA secure_delete = ON;
+  -- Keeps statement journals and sorted client rows out of temporary files.
+  PRAGMA temp_store = MEMORY;
+  -- 24 MiB, allocated on demand, holds the catalog indexes at 50,000 frames.
+  PRAGMA cache_size = -24576;
+`;
+
 export class NewerDatabaseError extends Error {
   constructor(storedVersion: number, supportedVersion: number) {
     super(`Database version ${storedVersion} is newer than supported version ${supportedVersion}`);
@@ -32,8 +42,7 @@ export async function openDatabase(
 ): Promise<Database> {
   const connection = await sqlite.openConnection(path);
   try {
-    // secure_delete overwrites the pages of a deleted client.
-    await connection.executeScript('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await connection.executeScript(CONNECTION_PRAGMAS);
     await applyMigrations(connection, migrations);
   } catch (error) {
     await connection.close();

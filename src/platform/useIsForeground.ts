@@ -6,7 +6,13 @@ function subscribeToAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** False while the app is in the background, where the camera and GL must be released. */
+/**
+ * False while the camera and GL must be released. That includes `inactive`, because expo-gl stops
+ * as soon as an iOS app resigns active.
+ */
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  return useSyncExternalStore(
+    subscribeToAppState,
+    () => !['background', 'inactive'].includes(AppState.currentState),
+  );
 }

@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import aviatorPicture from '../../assets/sign-in/aviator.jpg';
@@ -9,6 +9,7 @@ import geometricPicture from '../../assets/sign-in/geometric.jpg';
 import roundPicture from '../../assets/sign-in/round.jpg';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
+import { ShortFormScrollView } from '../../components/ShortFormScrollView';
 import { Text } from '../../components/Text';
 import { colours, radii, spacing } from '../../theme';
 import { useWindowLayout } from '../../theme/useWindowLayout';
@@ -90,28 +91,14 @@ export function BrandedLayout({
   children,
 }: BrandedLayoutProps): ReactElement {
   const { hasTwoPanes, gutter } = useWindowLayout();
-  const scrollView = useRef<ScrollView>(null);
-
-  // The fields and the main action are at the end, and fit above the keyboard together.
-  function revealFormAboveKeyboard(): void {
-    if (Keyboard.isVisible()) {
-      scrollView.current?.scrollToEnd();
-    }
-  }
-
   return (
     <View style={styles.layout}>
       {hasTwoPanes && <BrandPane />}
       <Screen background="screen">
-        <ScrollView
-          ref={scrollView}
-          onLayout={revealFormAboveKeyboard}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.scrollContent, { padding: gutter }]}
-        >
+        <ShortFormScrollView contentContainerStyle={[styles.scrollContent, { padding: gutter }]}>
           {!hasTwoPanes && !isBannerHidden && <BrandBanner />}
           <View style={styles.form}>{children}</View>
-        </ScrollView>
+        </ShortFormScrollView>
       </Screen>
     </View>
   );

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Logo } from '../../components/Logo';
+import { LogoSymbol } from '../../components/Logo';
 import { colours } from '../../theme';
 
 /** Continues the native launch screen while the stored session opens. */
 export function LaunchScreen(): ReactElement {
   return (
     <View style={styles.screen}>
-      <Logo />
+      <LogoSymbol width={144} colour="accent" />
     </View>
   );
 }

@@ -74,6 +74,8 @@ export function ClientForm({ client }: { client: ClientRecord | null }): ReactEl
         </View>
       )}
       <ScrollView
+        // Makes iOS scroll to the focused field, as Android does by itself.
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
       >

@@ -26,7 +26,7 @@ export function ClientResults({
   if (isError) {
     return <LoadFailure onRetry={() => void refetch()} />;
   }
-  // An empty result for the previous query says nothing about the unfiltered list.
+  // `data` can be the previous query's, whose lack of results says nothing about this one.
   if (!clients || (clients.length === 0 && query === '' && isFetching)) {
     return <ClientListPlaceholder />;
   }
