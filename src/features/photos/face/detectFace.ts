@@ -63,7 +63,11 @@ function estimateEarTop(landmarks: number[], faceFit: Similarity, yawDeg: number
   return projectToPixel(temple.addScaledVector(offset, faceFit.scale));
 }
 
-function measureFace(image: RgbaImage, landmarks: number[], hasOtherFaces: boolean): DetectedFace {
+function createDetectedFace(
+  image: RgbaImage,
+  landmarks: number[],
+  hasOtherFaces: boolean,
+): DetectedFace {
   const faceFit = fitCanonicalFace(landmarks);
   const { yawDeg } = getHeadRotation(faceFit.rotation);
   return {
@@ -98,7 +102,7 @@ export async function detectFace(
     if (landmarks) {
       const minSizePx = MIN_RELATIVE_FACE_SIZE * largest.sizePx;
       const hasOtherFaces = others.some(face => face.sizePx >= minSizePx);
-      return measureFace(image, landmarks, hasOtherFaces);
+      return createDetectedFace(image, landmarks, hasOtherFaces);
     }
   }
   return null;
