@@ -47,7 +47,7 @@ test('filter sheet', async ({ page }) => {
   await page.getByRole('checkbox', { name: /^Sunglasses/ }).click();
   await fillField(page, 'Lens width, minimum', '50');
   await fillField(page, 'Price, maximum', '300');
-  await captureState(page, 'filter', 'leaves out');
+  await captureState(page, 'filter', /^Apply · \d/);
   await fillField(page, 'Lens width, maximum', '45');
   await captureState(page, 'filter-invalid', 'to apply these filters');
   await fillField(page, 'Lens width, maximum', '58');

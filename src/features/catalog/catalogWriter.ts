@@ -9,7 +9,11 @@ export type SyncedTable = 'suppliers' | 'frames';
 
 type ColumnGetters<Item> = Record<string, (item: Item) => SqlValue>;
 
-const ROWS_PER_STATEMENT = 100;
+/**
+ * One sync page, within SQLite's limit of 32,766 parameters. Each further statement in a
+ * transaction would copy the index pages that it changes to a statement journal.
+ */
+const ROWS_PER_STATEMENT = 1000;
 
 /**
  * The model name comes first and ends in a tab, which sorts before any other character, so the

@@ -15,7 +15,7 @@ interface FrameGridProps {
 }
 
 /** The list holds only result indexes. Each row reads its frames from SQLite. */
-export const FrameGrid = memo(function FrameGrid({
+export const FrameGrid = memo(function FrameGridContent({
   query,
   total,
   onOpen,

@@ -44,7 +44,7 @@ export function PlaceholderRows({ rowCount }: { rowCount: number }): ReactElemen
  * Each mounted row subscribes to its own page. A catalog change therefore reloads only the pages
  * on screen, however far the grid has been scrolled.
  */
-export const FrameRow = memo(function FrameRow({
+export const FrameRow = memo(function FrameRowContent({
   query,
   startIndex,
   onOpen,
