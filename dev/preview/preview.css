@@ -36,3 +36,9 @@ body,
   padding: 24px;
   font-family: DMSans-Regular, sans-serif;
 }
+
+/* A tablet keeps a covered screen laid out. The web stack collapses it, which resets its lists. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
