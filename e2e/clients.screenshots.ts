@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { DEMO_LOGIN } from '../dev/server/settings';
+import { setSwitch } from './support/device';
 import { expect, test } from './support/fixtures';
 import { captureSizes } from './support/screenshots';
 import {
@@ -105,4 +106,48 @@ test('client detail and client mode', async ({ page }) => {
   await captureSizes(page, 'client-detail-filled');
   await getButton(page, /^Vivienne,/).click();
   await captureSizes(page, 'shortlist-item');
+});
+
+test('client screens while the database is slow, failing or full', async ({ page }) => {
+  await signInAndSetUp(page);
+  await addClient(page);
+  await page.reload();
+  const clientRow = getButton(page, /Amara Okafor/);
+  await expect(clientRow).toBeVisible();
+
+  await setSwitch(page, 'databaseFault', 'stall');
+  await clientRow.click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureSizes(page, 'client-detail-loading');
+  await setSwitch(page, 'databaseFault', 'fail');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureSizes(page, 'client-detail-error');
+  await getButton(page, 'Back').click();
+  await page.getByRole('searchbox').fill('amara');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureSizes(page, 'client-list-error');
+
+  // Leaving client mode mounts the list afresh.
+  await setSwitch(page, 'databaseFault', 'none');
+  await openCatalog(page);
+  await getButton(page, 'Start client mode').click();
+  await getButton(page, 'Leave client mode').click();
+  await setSwitch(page, 'databaseFault', 'stall');
+  await enterPin(page);
+  await expect(getHeading(page, 'Clients')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureSizes(page, 'client-list-loading');
+
+  await setSwitch(page, 'databaseFault', 'full');
+  await getButton(page, 'New client').click();
+  await fillField(page, 'First name', 'José');
+  await fillField(page, 'Last name', 'García');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText(/out of space/)).toBeVisible();
+  await captureSizes(page, 'client-form-storage-full');
+
+  await setSwitch(page, 'databaseFault', 'fail');
+  await page.reload();
+  await expect(page.getByText("Panto can't open its records")).toBeVisible();
+  await captureSizes(page, 'launch-error');
 });

@@ -25,7 +25,7 @@ export interface ClientSummary extends ClientName, ClientCursor {
   frontPhoto: FacePhoto | null;
 }
 
-interface SummaryRow extends Omit<ClientSummary, 'frontPhoto'> {
+interface ClientSummaryColumns extends Omit<ClientSummary, 'frontPhoto'> {
   filePath: string | null;
   widthPx: number;
   heightPx: number;
@@ -65,7 +65,13 @@ function buildSearchConditions(query: string): SqlCondition[] {
   return (NUMBER_PATTERN.test(wholeQuery) ? [wholeQuery] : terms).map(buildTermCondition);
 }
 
-function toSummary({ filePath, widthPx, heightPx, pupils, ...client }: SummaryRow): ClientSummary {
+function toSummary({
+  filePath,
+  widthPx,
+  heightPx,
+  pupils,
+  ...client
+}: ClientSummaryColumns): ClientSummary {
   const pupilPoints = pupils === null ? null : (JSON.parse(pupils) as [PixelPoint, PixelPoint]);
   return {
     ...client,
@@ -87,7 +93,7 @@ export async function searchClients(
     });
   }
   // The inner query reads only the covering index; table rows are read for one page alone.
-  const rows = await database.selectRows<SummaryRow>(
+  const rows = await database.selectRows<ClientSummaryColumns>(
     `SELECT clients.id, referenceNumber, firstName, lastName, phone, lastVisitAt,
        (SELECT count(*) FROM shortlist_items WHERE clientId = clients.id) AS shortlistCount,
        (SELECT count(*) FROM client_photos WHERE clientId = clients.id) AS photoCount,

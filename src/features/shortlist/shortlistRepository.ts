@@ -11,7 +11,7 @@ import type {
   SnapshotDetails,
 } from './shortlistItem';
 
-interface ItemRow extends Omit<ShortlistItem, 'snapshot' | 'favourite'> {
+interface ShortlistColumns extends Omit<ShortlistItem, 'snapshot' | 'favourite'> {
   snapshotPath: string | null;
   snapshotDetails: string | null;
   favourite: number;
@@ -19,7 +19,12 @@ interface ItemRow extends Omit<ShortlistItem, 'snapshot' | 'favourite'> {
 
 const ID_LIST_SQL = 'id IN (SELECT value FROM json_each(?))';
 
-function toItem({ snapshotPath, snapshotDetails, favourite, ...item }: ItemRow): ShortlistItem {
+function toItem({
+  snapshotPath,
+  snapshotDetails,
+  favourite,
+  ...item
+}: ShortlistColumns): ShortlistItem {
   const snapshot =
     snapshotPath === null || snapshotDetails === null
       ? null
@@ -32,7 +37,7 @@ export async function getShortlist(
   database: SqlExecutor,
   clientId: string,
 ): Promise<ShortlistItem[]> {
-  const rows = await database.selectRows<ItemRow>(
+  const rows = await database.selectRows<ShortlistColumns>(
     `SELECT items.id, frameId, variantId, supplierName, items.modelName, items.code, colourName,
        sizeLabel, snapshotPath, snapshotDetails, favourite,
        variant.value ->> 'thumbnailUrl' AS thumbnailUrl,
