@@ -1,7 +1,13 @@
 import type { SqlExecutor } from '../../database/Database';
 import type { CatalogCriteria, CatalogQuery } from './catalogFilter';
 import type { CatalogFrame } from './catalogFrame';
-import { getMatchCondition, getMatchOrder, getMatchSource, INDEXED_COLUMNS } from './frameMatchSql';
+import {
+  getMatchCondition,
+  getMatchOrder,
+  getMatchSource,
+  INDEXED_COLUMNS,
+  needsFullScan,
+} from './frameMatchSql';
 import { getVisibilitySql } from './visibility';
 
 export interface CatalogPageRequest {
@@ -77,24 +83,27 @@ export async function countMatches(
   return total;
 }
 
-/** Returns the first page in one pass, or null if there are too many matches for that. */
+/** Spares the first page a second full scan. Returns null if there are too many matches. */
 async function findSinglePassKeys(
   executor: SqlExecutor,
   { query, limit }: CatalogPageRequest,
 ): Promise<PageKeys | null> {
   const condition = getMatchCondition(query);
   const order = getMatchOrder(query);
-  const rows = await executor.selectRows<{ rowid: number; total: number }>(
+  // With no matches or too many, the left join yields one row that holds only the total.
+  const rows = await executor.selectRows<{ rowid: number | null; total: number }>(
     `WITH matches AS MATERIALIZED (
        SELECT ${INDEXED_COLUMNS} FROM ${getMatchSource(query.filter, 'frames_by_attributes')}
        WHERE ${condition.sql} LIMIT ${SINGLE_PASS_LIMIT}
      )
-     SELECT rowid, (SELECT count(*) FROM matches) AS total FROM matches
+     SELECT rowid, total FROM (SELECT count(*) AS total FROM matches)
+     LEFT JOIN matches ON total < ${SINGLE_PASS_LIMIT}
      ORDER BY ${order.sql} LIMIT ?`,
     [...condition.parameters, ...order.parameters, limit],
   );
-  const total = rows.at(0)?.total ?? 0;
-  return total < SINGLE_PASS_LIMIT ? { rowIds: rows.map(row => row.rowid), total } : null;
+  const [{ total }] = rows;
+  const rowIds = rows.map(row => row.rowid).filter(rowId => rowId !== null);
+  return total < SINGLE_PASS_LIMIT ? { rowIds, total } : null;
 }
 
 async function getTwoPassKeys(
@@ -120,8 +129,9 @@ export async function getCatalogPage(
   executor: SqlExecutor,
   request: CatalogPageRequest,
 ): Promise<CatalogPage> {
+  const triesSinglePass = request.offset === 0 && needsFullScan(request.query.filter);
   const { rowIds, total } =
-    (request.offset === 0 ? await findSinglePassKeys(executor, request) : null) ??
+    (triesSinglePass ? await findSinglePassKeys(executor, request) : null) ??
     (await getTwoPassKeys(executor, request));
   // A sync or a toggle can run between the statements, so this one checks visibility again.
   const rows = await executor.selectRows<FrameRow>(

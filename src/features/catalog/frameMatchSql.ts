@@ -121,6 +121,11 @@ function hasAttributeSelection(filter: CatalogFilter): boolean {
   return ATTRIBUTE_FIELDS.some(field => filter[field].length > 0);
 }
 
+/** Whether no index narrows `filter`, so that finding its matches reads every visible frame. */
+export function needsFullScan(filter: CatalogFilter): boolean {
+  return !filter.isInStore && filter.supplierId.length === 0 && !hasAttributeSelection(filter);
+}
+
 /** Returns the WHERE condition on `frames`. It always includes the visibility rule. */
 export function getMatchCondition(criteria: CatalogCriteria): SqlFragment {
   const { filter, searchText } = criteria;
@@ -153,13 +158,15 @@ export function getMatchSource(
   filter: CatalogFilter,
   scanIndex: 'frames_by_supplier' | 'frames_by_attributes' = 'frames_by_supplier',
 ): string {
+  if (needsFullScan(filter)) {
+    return `frames INDEXED BY ${scanIndex}`;
+  }
   if (filter.isInStore) {
     return 'frames NOT INDEXED';
   }
-  if (filter.supplierId.length > 0) {
-    return 'frames INDEXED BY frames_by_supplier';
-  }
-  return `frames INDEXED BY ${hasAttributeSelection(filter) ? 'frames_by_attributes' : scanIndex}`;
+  return filter.supplierId.length > 0
+    ? 'frames INDEXED BY frames_by_supplier'
+    : 'frames INDEXED BY frames_by_attributes';
 }
 
 /** Returns the ORDER BY terms. Prices sort within each currency, the store's first. */

@@ -1,6 +1,7 @@
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardReveal } from '../../../components/useKeyboardReveal';
 import { spacing } from '../../../theme';
 import { useWindowLayout } from '../../../theme/useWindowLayout';
 import type { CatalogCriteria, RangeField } from '../catalogFilter';
@@ -36,16 +37,11 @@ export function FilterFields({
 
   /** The sheet shrinks when the keyboard opens, which can leave the focused field below it. */
   const revealFocusedRow = useCallback(() => {
-    if (focusedRowKey.current !== null && Keyboard.isVisible()) {
+    if (focusedRowKey.current !== null) {
       scrollView.current?.scrollTo({ y: rowOffsets.current[focusedRowKey.current] });
     }
   }, []);
-
-  // iOS shrinks the sheet before this event, and Android after it.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedRow);
-    return () => subscription.remove();
-  }, [revealFocusedRow]);
+  const revealAfterLayout = useKeyboardReveal(revealFocusedRow);
 
   function renderInputRow(key: string, children: ReactNode): ReactElement {
     return (
@@ -86,7 +82,7 @@ export function FilterFields({
     <ScrollView
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedRow}
+      onLayout={revealAfterLayout}
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
     >
       {areSuppliersFirst && supplierRow}
