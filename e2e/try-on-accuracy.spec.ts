@@ -4,11 +4,17 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import groundTruth from '../dev/portraits/ground-truth.json';
 import { buildTestModel } from '../dev/testing/frameModels';
+import type { MarkerName } from '../src/features/photos/markers/markers';
 import { getMarkerCentre, startMarkerDrag } from './support/photoSteps';
 import { expect, test } from './support/fixtures';
 import { getButton, openCatalog } from './support/steps';
 import { getSpan, isBlue, isGreen, isRed, readStagePixels, type Rgb } from './support/stagePixels';
-import { leaveTryOn, openTryOn, preparePhotographedClient, showSidePhoto } from './support/tryOnSteps';
+import {
+  leaveTryOn,
+  openTryOn,
+  preparePhotographedClient,
+  showSidePhoto,
+} from './support/tryOnSteps';
 
 const { views } = groundTruth;
 const SITTERS = [
@@ -32,24 +38,35 @@ async function measureLensSpanMm(page: Page): Promise<number> {
   return getSpan(lensPixels.map(({ x }) => x)) / PIXELS_PER_MM;
 }
 
-/** Starts and ends on Catalog. Drags the ear marker to the labelled top of the ear. */
-async function moveEarMarker(page: Page, { nearEarTop }: typeof views.womanSide): Promise<void> {
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Side photo: adjust markers').click();
+/** Returns the distance in points from a marker of the editor to a pixel of the photo. */
+async function getMarkerOffset(
+  page: Page,
+  name: MarkerName,
+  [x, y]: number[],
+): Promise<[number, number]> {
   const photoBox = await page
     .locator('img:visible')
     .first()
     .evaluate(image => image.getBoundingClientRect().toJSON() as DOMRect);
   const scale = photoBox.width / groundTruth.width;
-  const ear = await getMarkerCentre(page, 'earTop');
-  await startMarkerDrag(
-    page,
-    'earTop',
-    photoBox.x + nearEarTop[0] * scale - ear.x,
-    photoBox.y + nearEarTop[1] * scale - ear.y,
-  );
+  const marker = await getMarkerCentre(page, name);
+  return [photoBox.x + x * scale - marker.x, photoBox.y + y * scale - marker.y];
+}
+
+/** Starts and ends on Catalog. Drags the ear marker to the labelled top of the ear. */
+async function moveEarMarker(
+  page: Page,
+  { pupils, nearEarTop }: typeof views.womanSide,
+): Promise<void> {
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Side photo: adjust markers').click();
+  // The editor positions the photo and the markers a moment after it mounts.
+  await expect
+    .poll(async () => Math.hypot(...(await getMarkerOffset(page, 'leftPupil', pupils[1]))))
+    .toBeLessThan(10);
+  await startMarkerDrag(page, 'earTop', ...(await getMarkerOffset(page, 'earTop', nearEarTop)));
   await page.mouse.up();
-  await getButton(page, /^Save/).click();
+  await getButton(page, 'Save markers').click();
   await openCatalog(page);
 }
 
@@ -85,7 +102,6 @@ for (const sitter of SITTERS) {
     await openTryOn(page, 'Wide');
     const wideSpanMm = await measureLensSpanMm(page);
 
-    console.log(narrowSpanMm, wideSpanMm);
     expect(Math.abs(narrowSpanMm / 104 - 1)).toBeLessThan(0.02);
     expect(Math.abs(wideSpanMm / 130 - 1)).toBeLessThan(0.02);
     expect(narrowSpanMm / wideSpanMm).toBeCloseTo(104 / 130, 2);
@@ -104,14 +120,6 @@ for (const sitter of SITTERS) {
     const [earX, earY] = sitter.side.nearEarTop;
     const nearTemple = pixels.filter(({ drawn }) => isBlue(drawn));
     const farTemple = pixels.filter(({ drawn }) => isRed(drawn));
-    console.log(
-      Math.min(...nearTemple.map(({ x, y }) => Math.hypot(x - earX, y - earY))) / PIXELS_PER_MM,
-      farTemple.length,
-      farTemple
-        .filter(({ photo }) => isSkin(photo))
-        .map(p => [p.x | 0, p.y | 0])
-        .join(' '),
-    );
     expect(
       Math.min(...nearTemple.map(({ x, y }) => Math.hypot(x - earX, y - earY))) / PIXELS_PER_MM,
     ).toBeLessThan(3);

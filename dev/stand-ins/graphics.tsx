@@ -9,6 +9,8 @@ import {
 } from '../../src/platform/graphics';
 import { restrictToExpoGl } from './graphicsLimits';
 
+const CANVAS_STYLE = { pointerEvents: 'none' } as const;
+
 /** Like an Android tablet's context, this one has no multisampling. */
 export function createRestrictedRenderer({ canvas }: { canvas: EventTarget }): WebGLRenderer {
   const context = (canvas as HTMLCanvasElement).getContext('webgl2', { antialias: false });
@@ -24,7 +26,7 @@ function GraphicsCanvas(props: GraphicsCanvasProps): ReactElement {
       {...props}
       gl={createRestrictedRenderer}
       dpr={window.devicePixelRatio}
-      style={{ pointerEvents: 'none' }}
+      style={CANVAS_STYLE}
     />
   );
 }

@@ -82,7 +82,7 @@ export function TryOnPanes({
               />
             </View>
             {!tryOn.problem && (
-              <View style={hasColumns && styles.column}>
+              <View style={hasColumns ? styles.column : styles.placement}>
                 <PlacementControls tryOn={tryOn} />
               </View>
             )}
@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.xxl },
   column: { flex: 1 },
   details: { gap: spacing.lg },
+  placement: { marginTop: spacing.sm },
   save: { flex: 1, maxWidth: maxWidths.dialog },
 });

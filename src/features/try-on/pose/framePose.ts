@@ -16,7 +16,8 @@ export interface FramePose {
   displacementMm: number;
 }
 
-const PANTOSCOPIC_TILT_DEG = 8;
+/** The pantoscopic tilt of a frame as it is usually worn. */
+const WEARING_TILT_DEG = 8;
 /** Without a PD, the lens boxes span this many eye distances. */
 const EYE_DISTANCES_PER_FRAME = 2.1;
 /**
@@ -35,7 +36,7 @@ export function placeFrame(pose: FacePose, spanMm: number, placement: Placement)
   const baseScale =
     pose.scaleSource === 'eyeDistance' ? (EYE_DISTANCES_PER_FRAME * AVERAGE_PD_MM) / spanMm : 1;
   const roll = MathUtils.degToRad(isFront ? -placement.tiltDeg : 0);
-  const tilt = MathUtils.degToRad(PANTOSCOPIC_TILT_DEG + (isFront ? 0 : placement.tiltDeg));
+  const tilt = MathUtils.degToRad(WEARING_TILT_DEG + (isFront ? 0 : placement.tiltDeg));
 
   // Without markers nothing is known about the head, so it is moved and resized with the frame.
   const [headScale, frameScale] = pose.hasMarkers ? [1, placement.scale] : [placement.scale, 1];

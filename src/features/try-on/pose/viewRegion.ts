@@ -62,14 +62,17 @@ export function getViewRegion(pose: FacePose, photo: Size, pane: Size): PhotoReg
   };
 }
 
+/** Returns the start and length of the whole photo pixels in the middle of a span. */
+function roundSpan(start: number, length: number, photoLength: number): [number, number] {
+  const visibleLength = Math.min(length, photoLength);
+  const multipleCount = Math.max(1, Math.floor(visibleLength / SNAPSHOT_SIZE_MULTIPLE));
+  const roundedLength = SNAPSHOT_SIZE_MULTIPLE * multipleCount;
+  return [Math.round(Math.max(start, 0) + (visibleLength - roundedLength) / 2), roundedLength];
+}
+
 /** Returns the whole photo pixels that `viewRegion` shows. */
 export function getSnapshotRegion(viewRegion: PhotoRegion, photo: Size): PhotoRegion {
-  const roundLength = (length: number): number =>
-    SNAPSHOT_SIZE_MULTIPLE * Math.max(1, Math.floor(length / SNAPSHOT_SIZE_MULTIPLE));
-  return {
-    left: Math.floor(Math.max(viewRegion.left, 0)),
-    top: Math.floor(Math.max(viewRegion.top, 0)),
-    width: roundLength(Math.min(viewRegion.width, photo.width)),
-    height: roundLength(Math.min(viewRegion.height, photo.height)),
-  };
+  const [left, width] = roundSpan(viewRegion.left, viewRegion.width, photo.width);
+  const [top, height] = roundSpan(viewRegion.top, viewRegion.height, photo.height);
+  return { left, top, width, height };
 }

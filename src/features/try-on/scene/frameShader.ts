@@ -19,7 +19,7 @@ export const FRAME_VERTEX_SHADER = /* glsl */ `
     vTempleFraction = templeFraction;
 
     if (!isShadowPass) {
-      vec2 clearance = mix(clearances[0], clearances[1], smoothstep(-12.0, 6.0, position.x));
+      vec2 clearance = mix(clearances[0], clearances[1], smoothstep(-6.0, 6.0, position.x));
       // Only the nose hides the front, so above the pupils it is always clear of the face.
       float frontMm = max(clearance.x, 25.0 * smoothstep(-3.0, 10.0, position.y));
       float distanceMm = mix(frontMm, clearance.y, smoothstep(0.0, 0.15, templeFraction));
@@ -86,12 +86,12 @@ export const FRAME_FRAGMENT_SHADER = /* glsl */ `
     float grazing = 1.0 - abs(dot(normal, toCamera));
 
     if (isLens) {
-      float sheen = getSoftbox(reflection, KEY_DIRECTION, 0.72, 0.26);
+      float sheen = getSoftbox(reflection, KEY_DIRECTION, 0.62, 0.34);
       float glare = mix(0.05, 0.2, opacity) * (sheen + 0.5 * getLights(reflection, 0.15))
         + 0.25 * pow(grazing, 4.0);
       // A clear lens scatters no light of its own, which would haze the eyes.
       float tint = opacity * smoothstep(0.0, 0.35, opacity);
-      vec3 body = pow(0.8 * albedo, vec3(1.0 / GAMMA)) * tint;
+      vec3 body = pow(0.5 * albedo, vec3(1.0 / GAMMA)) * tint;
       gl_FragColor = mix(vec4(body, tint), vec4(0.92, 0.96, 1.0, 1.0), glare);
       return;
     }
@@ -100,7 +100,7 @@ export const FRAME_FRAGMENT_SHADER = /* glsl */ `
     float room = getRoom(reflection, roughness);
     float fresnel = 0.04 + 0.5 * pow(grazing, 5.0) * (1.0 - roughness);
     float diffuse = 0.5 + 0.2 * normal.y + 0.45 * max(dot(normal, KEY_DIRECTION), 0.0);
-    vec3 plastic = albedo * diffuse + fresnel * (0.35 * room + 9.0 * lights);
+    vec3 plastic = albedo * diffuse + fresnel * (0.35 * room + 6.5 * lights);
     // Light that reaches the dark side has bounced off the skin and off the metal itself.
     vec3 bounce = 0.3 * SKIN_COLOUR * albedo * (1.0 - room);
     vec3 metal = albedo * (bounce + 1.15 * room + 1.2 * lights) + 0.55 * lights * lights;
