@@ -65,7 +65,7 @@ test('catalog in client mode and offline', async ({ page }) => {
   await captureState(page, 'client', '60 frames');
   await setOffline(page, true);
   await captureState(page, 'offline', 'Offline — catalog from');
-  await openFrame(page, 'Marlow');
+  await openFrame(page, 'Aksel');
   await captureState(page, 'client-detail', 'ask a member of staff');
 });
 

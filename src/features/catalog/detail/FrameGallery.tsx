@@ -26,17 +26,29 @@ export function FrameGallery({ frame, variant }: FrameGalleryProps): ReactElemen
   const [chosenUrl, setChosenUrl] = useState<string | null>(null);
   const urls = listPictureUrls(frame, variant);
   const selectedUrl = urls.find(url => url === chosenUrl) ?? urls.at(0) ?? null;
+  const isVariantPicture = selectedUrl === variant.imageUrl;
   return (
     <View style={[styles.gallery, hasTwoPanes && styles.fill]}>
-      <CatalogPicture
-        url={selectedUrl}
-        label={t('catalog.detail.picture', {
-          modelName: frame.modelName,
-          colourName: variant.colourName,
-        })}
-        fit="contain"
-        style={[styles.picture, hasTwoPanes ? styles.fill : styles.stackedPicture]}
-      />
+      <View style={[styles.picture, hasTwoPanes ? styles.fill : styles.stackedPicture]}>
+        {/* The grid's cached thumbnail shows until the full picture loads, and offline. */}
+        {isVariantPicture && (
+          <CatalogPicture
+            url={variant.thumbnailUrl}
+            fit="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <CatalogPicture
+          url={selectedUrl}
+          label={t('catalog.detail.picture', {
+            modelName: frame.modelName,
+            colourName: variant.colourName,
+          })}
+          fit="contain"
+          placeholderIcon={isVariantPicture ? null : undefined}
+          style={[styles.fill, isVariantPicture && styles.transparent]}
+        />
+      </View>
       {/* The strip stays for a colour with one picture, so the layout holds when colours change. */}
       {frame.imageUrls.length > 0 && (
         <ScrollView
@@ -60,7 +72,7 @@ export function FrameGallery({ frame, variant }: FrameGalleryProps): ReactElemen
               style={[styles.thumbnail, url === selectedUrl && styles.selected]}
             >
               <CatalogPicture
-                url={url}
+                url={url === variant.imageUrl ? (variant.thumbnailUrl ?? url) : url}
                 fit="contain"
                 style={isCompact ? styles.smallPicture : styles.mediumPicture}
               />
@@ -75,7 +87,8 @@ export function FrameGallery({ frame, variant }: FrameGalleryProps): ReactElemen
 const styles = StyleSheet.create({
   gallery: { gap: spacing.md },
   fill: { flex: 1 },
-  picture: { borderRadius: radii.xl },
+  picture: { overflow: 'hidden', borderRadius: radii.xl },
+  transparent: { backgroundColor: colours.transparent },
   stackedPicture: { width: '100%', aspectRatio: STACKED_PICTURE_ASPECT_RATIO },
   strip: { flexGrow: 0 },
   thumbnails: { gap: spacing.md },
