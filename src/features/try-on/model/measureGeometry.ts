@@ -25,8 +25,10 @@ function visitTriangles(geometry: BufferGeometry, visit: (triangle: Triangle) =>
   const indices = geometry.index?.array ?? [];
   const triangle = new Triangle();
   for (let offset = 0; offset + 2 < indices.length; offset += 3) {
-    const [a, b, c] = [indices[offset], indices[offset + 1], indices[offset + 2]];
-    visit(triangle.setFromAttributeAndIndices(positions, a, b, c));
+    triangle.a.fromBufferAttribute(positions, indices[offset]);
+    triangle.b.fromBufferAttribute(positions, indices[offset + 1]);
+    triangle.c.fromBufferAttribute(positions, indices[offset + 2]);
+    visit(triangle);
   }
 }
 

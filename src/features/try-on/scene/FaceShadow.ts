@@ -50,6 +50,9 @@ const FRAGMENT_SHADER = /* glsl */ `
   const vec3 TINT = vec3(0.1, 0.03, 0.02);
 
   void main() {
+    // Most of the face is far from any shadow, which one coarse sample shows.
+    if (textureLod(shadowMap, vShadowPosition.xy, BLUR_LEVEL + 1.0).a == 0.0) discard;
+
     vec4 caster = vec4(0.0);
     for (int index = 0; index < SAMPLE_COUNT; index++) {
       float angle = 6.2832 * float(index) / float(SAMPLE_COUNT);

@@ -15,7 +15,7 @@ import { ImageQuad } from './ImageQuad';
 
 const TARGET_WIDTH_PX = 2560;
 const TARGET_HEIGHT_PX = 1280;
-const MAX_SUPERSAMPLING = 2.5;
+const MAX_SUPERSAMPLING = 2;
 /** Covers a temple's bow and thickness. */
 const MARGIN_MM = 10;
 
