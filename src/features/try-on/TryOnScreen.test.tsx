@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildFrame } from '../../../dev/fake-server/catalogFixtures';
-import { openCatalog, openFrame } from '../../../dev/testing/catalogSteps';
+import { expectCards, openCatalog, openFrame } from '../../../dev/testing/catalogSteps';
 import { addTestClient, addTestPhotos, buildAddition } from '../../../dev/testing/clientFixtures';
 import { buildTestModel } from '../../../dev/testing/frameModels';
 import {
@@ -183,6 +183,16 @@ test('"Try next" lists the shortlist first and leaves out frames without a model
     'Ellis, on the shortlist',
     'Marlow',
   ]);
+});
+
+test('after a search, "Try next" also offers the frames that it left out', async () => {
+  await startVisit();
+  fireEvent.changeText(screen.getByRole('searchbox'), 'Ashby');
+  await expectCards(['Ashby']);
+
+  await openTryOn('Ashby');
+
+  expect(await screen.findByRole('radio', { name: 'Marlow' })).toBeOnTheScreen();
 });
 
 test("a client has the lock and does not see the staff's shortlist", async () => {

@@ -13,6 +13,7 @@ export interface NextFrame {
 interface NextFrameSources {
   shortlist: ShortlistItem[];
   results: CatalogResult[];
+  suggestions: CatalogResult[];
   mode: Mode;
   /** The frame that Try-On was opened with. */
   openedFrameId: string;
@@ -20,11 +21,12 @@ interface NextFrameSources {
 
 /**
  * Lists each frame once: the shortlist (a client sees only favourites), then the catalog results
- * that have a model, starting at the opened frame.
+ * starting at the opened frame, then the suggestions. Results without a model are left out.
  */
 export function listNextFrames({
   shortlist,
   results,
+  suggestions,
   mode,
   openedFrameId,
 }: NextFrameSources): NextFrame[] {
@@ -41,7 +43,7 @@ export function listNextFrames({
     0,
     results.findIndex(({ frame }) => frame.id === openedFrameId),
   );
-  const browsed = [...results.slice(startIndex), ...results.slice(0, startIndex)]
+  const browsed = [...results.slice(startIndex), ...results.slice(0, startIndex), ...suggestions]
     .filter(({ frame }) => frame.modelUrl !== null)
     .map(({ frame, variant }) => ({
       frameId: frame.id,

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -8,11 +8,10 @@ import { Touchable } from '../../../components/Touchable';
 import { useAccountSelector } from '../../../store/hooks';
 import { colours, radii, spacing } from '../../../theme';
 import { useWindowLayout } from '../../../theme/useWindowLayout';
-import { useCatalogResults } from '../../catalog/useCatalogResults';
 import { selectMode } from '../../client-mode/modeSlice';
-import { useGetShortlistQuery } from '../../shortlist/shortlistEndpoints';
 import { CatalogPicture } from '../../sync/CatalogPicture';
-import { listNextFrames, type NextFrame } from '../nextFrames';
+import type { NextFrame } from '../nextFrames';
+import { useNextFrames } from '../useNextFrames';
 
 interface NextFrameListProps {
   clientId: string;
@@ -38,12 +37,7 @@ export function NextFrameList({
   const { t } = useTranslation();
   const { hasTwoPanes, isCompact } = useWindowLayout();
   const mode = useAccountSelector(selectMode);
-  const results = useCatalogResults();
-  const { data: shortlist } = useGetShortlistQuery(clientId);
-  const frames = useMemo(
-    () => listNextFrames({ shortlist: shortlist ?? [], results, mode, openedFrameId }),
-    [shortlist, results, mode, openedFrameId],
-  );
+  const frames = useNextFrames(clientId, openedFrameId, mode);
   const stackedColumnCount = isCompact ? 3 : 5;
 
   function renderTile({ item }: { item: NextFrame }): ReactElement {
