@@ -2,27 +2,37 @@ import type { SqlExecutor } from '../../database/Database';
 import type { Account } from '../../store/Account';
 
 /**
- * Removes the files that deleted rows named. A file that cannot be removed stays listed, and the
- * next call or launch tries again.
+ * Never rejects, since the caller's change is already committed. A file that cannot be removed or
+ * unlisted stays listed, and the next call or launch tries again.
  */
-export async function removeUnreferencedFiles({ database, services }: Account): Promise<void> {
-  try {
-    const rows = await database.selectRows<{ path: string }>(
-      'SELECT path FROM unreferenced_files WHERE isStaged = 0',
-    );
-    for (const { path } of rows) {
+async function removeListedFiles(
+  { database, services }: Account,
+  includesStaged: boolean,
+): Promise<void> {
+  const rows = await database
+    .selectRows<{ path: string }>('SELECT path FROM unreferenced_files WHERE ? OR isStaged = 0', [
+      Number(includesStaged),
+    ])
+    .catch(() => []);
+  await Promise.allSettled(
+    rows.map(async ({ path }) => {
       await services.files.remove(path);
       await database.execute('DELETE FROM unreferenced_files WHERE path = ?', [path]);
-    }
-  } catch {
-    // The caller's change is already committed, so it must not be reported as failed.
-  }
+    }),
+  );
 }
 
-/** Completes the saves and deletes that a kill interrupted. Call it before any save starts. */
-export async function recoverClientFiles(account: Account): Promise<void> {
-  await account.database.execute('UPDATE unreferenced_files SET isStaged = 0 WHERE isStaged = 1');
-  await removeUnreferencedFiles(account);
+/** Removes the files that deleted rows named. */
+export function removeUnreferencedFiles(account: Account): Promise<void> {
+  return removeListedFiles(account, false);
+}
+
+/**
+ * Completes the saves and deletes that a kill interrupted. Call it before any save starts. It
+ * depends on no write, so the app still opens on a full disk.
+ */
+export function recoverClientFiles(account: Account): Promise<void> {
+  return removeListedFiles(account, true);
 }
 
 /**

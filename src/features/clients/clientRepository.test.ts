@@ -59,7 +59,30 @@ test('a client is not a duplicate of itself', async () => {
   expect(await findDuplicateClient(account.database, draft)).toBeNull();
 });
 
-describe('a delete that stops', () => {
+test('a file that cannot be removed does not keep the other files of a deleted client', async () => {
+  const account = await createTestAccount();
+  const clientId = await addTestClient(account);
+  await addTestPhotos(account, clientId);
+  jest.spyOn(account.services.files, 'remove').mockRejectedValueOnce(new Error('EBUSY'));
+
+  await deleteClient(account, clientId);
+
+  expect(listPhotoFiles(account)).toHaveLength(1);
+});
+
+test('recovery removes the file of an interrupted save while the disk is full', async () => {
+  const account = await createTestAccount();
+  const path = `${account.directory}/photos/interrupted.jpg`;
+  await account.services.controls.disk.writeEntry(path, Uint8Array.of(0xff));
+  await account.database.execute('INSERT INTO unreferenced_files VALUES (?, 1)', [path]);
+  jest.spyOn(account.database, 'execute').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await recoverClientFiles(account);
+
+  expect(listPhotoFiles(account)).toEqual([]);
+});
+
+describe('an interrupted delete', () => {
   /** Makes every SQL statement and file removal after the first `stepCount` fail, as a kill does. */
   function failAfterSteps(account, stepCount) {
     let remainingCount = stepCount;
