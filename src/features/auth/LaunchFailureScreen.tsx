@@ -17,11 +17,14 @@ export function LaunchFailureScreen({ failure }: { failure: LaunchFailure }): Re
         message={t(`auth.launchFailure.${failure}.message`)}
       >
         <Button label={t('common.retry')} onPress={() => void sessionManager.launch()} />
-        <Button
-          label={t('settings.signOut')}
-          variant="plain"
-          onPress={() => void sessionManager.signOut().catch(() => sessionManager.launch())}
-        />
+        {/* After a sign-in, the scheduled deletion would also erase the records added since. */}
+        {failure !== 'unfinishedDeletion' && (
+          <Button
+            label={t('settings.signOut')}
+            variant="plain"
+            onPress={() => void sessionManager.signOut().catch(() => sessionManager.launch())}
+          />
+        )}
       </StateMessage>
     </Screen>
   );

@@ -9,18 +9,26 @@ import {
   scheduleAccountDeletion,
   type StoredSession,
   storeSession,
+  UnfinishedDeletionError,
 } from './accountStorage';
 import { requestToken, revokeToken } from './authRequests';
 import type { SignInCredentials } from './credentials';
 import { openSession, type Session } from './openSession';
 
-export type LaunchFailure = 'newerDatabase' | 'unreadable';
+export type LaunchFailure = 'newerDatabase' | 'unfinishedDeletion' | 'unreadable';
 
 export type SessionState =
   | { status: 'launching' }
   | { status: 'failed'; failure: LaunchFailure }
   | { status: 'signedOut'; isExpired: boolean }
   | { status: 'signedIn'; session: Session };
+
+function getLaunchFailure(error: unknown): LaunchFailure {
+  if (error instanceof UnfinishedDeletionError) {
+    return 'unfinishedDeletion';
+  }
+  return error instanceof NewerDatabaseError ? 'newerDatabase' : 'unreadable';
+}
 
 /** Moves the app between launch, sign-in and an open account. At most one session is open. */
 export class SessionManager {
@@ -40,7 +48,8 @@ export class SessionManager {
       await this.closeSession();
       await completeAccountDeletion(this.services);
       await removeOrphanedSecrets(this.services);
-      await this.services.files.clearTemporaryFiles();
+      // A leftover file must not keep staff from their records. The next launch tries again.
+      await this.services.files.clearTemporaryFiles().catch(() => undefined);
       const storedSession = await readStoredSession(this.services);
       if (storedSession) {
         await this.enterSession(storedSession, false);
@@ -106,8 +115,7 @@ export class SessionManager {
   }
 
   private reportFailure(error: unknown): void {
-    const failure = error instanceof NewerDatabaseError ? 'newerDatabase' : 'unreadable';
-    this.setState({ status: 'failed', failure });
+    this.setState({ status: 'failed', failure: getLaunchFailure(error) });
   }
 }
 

@@ -11,6 +11,13 @@ export interface StoredSession {
   token: string;
 }
 
+export class UnfinishedDeletionError extends Error {
+  constructor(cause: unknown) {
+    super(`Account deletion failed: ${String(cause)}`);
+    this.name = 'UnfinishedDeletionError';
+  }
+}
+
 export function getAccountDirectory(userId: string): string {
   return `accounts/${userId}`;
 }
@@ -64,12 +71,15 @@ export async function completeAccountDeletion(services: DeviceServices): Promise
   if (!userId) {
     return;
   }
-  await removeStoredSession(services);
-  await keychain.removeSecret(PIN_KEY_PREFIX + userId);
-  await files.remove(getAccountDirectory(userId));
-  await files.clearTemporaryFiles();
-  for (const name of STORED_VALUE_NAMES) {
-    await storage.removeItem(getStorageKey(userId, name));
+  try {
+    await removeStoredSession(services);
+    await keychain.removeSecret(PIN_KEY_PREFIX + userId);
+    await files.remove(getAccountDirectory(userId));
+    for (const name of STORED_VALUE_NAMES) {
+      await storage.removeItem(getStorageKey(userId, name));
+    }
+    await storage.removeItem(PENDING_DELETION_KEY);
+  } catch (error) {
+    throw new UnfinishedDeletionError(error);
   }
-  await storage.removeItem(PENDING_DELETION_KEY);
 }

@@ -35,7 +35,11 @@ async function isSetupIncomplete(account: Account, store: AccountStore): Promise
     return true;
   }
   // A missing PIN must not let the shopper who holds the tablet choose a new one.
-  return !selectIsClientMode(store.getState()) && !(await hasStoredPin(account));
+  if (selectIsClientMode(store.getState())) {
+    return false;
+  }
+  // A damaged keystore entry never becomes readable, so staff replace it.
+  return !(await hasStoredPin(account).catch(() => false));
 }
 
 /** Opens the account's database and store, and reads everything that the first render needs. */

@@ -14,6 +14,7 @@ import {
   signInAs,
   TEST_PIN,
 } from '../../../dev/testing/renderApp';
+import { PIN_KEY_PREFIX } from '../client-mode/pinSecret';
 import { getDatabasePath } from './accountStorage';
 
 const DATABASE_PATH = getDatabasePath(FIRST_ACCOUNT.userId);
@@ -175,6 +176,28 @@ describe('accounts on one tablet', () => {
     const storedText = [...services.controls.storedItems.values()].join();
     expect(storedText).toContain('"client"');
     expect(storedText).not.toMatch(new RegExp(`Ada|Lovelace|${FIRST_ACCOUNT.token}|hash`));
+  });
+});
+
+describe('damage outside the database', () => {
+  test('an unreadable PIN entry opens setup for staff', async () => {
+    const tablet = await createTestTablet();
+    await setUpAccount(tablet);
+    tablet.services.controls.secrets.set(PIN_KEY_PREFIX + FIRST_ACCOUNT.userId, '{"salt');
+
+    renderApp(tablet);
+
+    expect(await screen.findByLabelText('Store name')).toHaveDisplayValue('Demo Store');
+  });
+
+  test('a temporary file that cannot be removed does not stop the launch', async () => {
+    const tablet = await createTestTablet();
+    await setUpAccount(tablet);
+    jest.spyOn(tablet.services.files, 'clearTemporaryFiles').mockRejectedValue(new Error('EPERM'));
+
+    renderApp(tablet);
+
+    expect(await findHeading('Clients')).toBeOnTheScreen();
   });
 });
 

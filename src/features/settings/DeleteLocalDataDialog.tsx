@@ -16,11 +16,14 @@ export function DeleteLocalDataDialog({ onClose }: { onClose(): void }): ReactEl
   const { data: clientCount } = useCountClientsQuery();
   const [step, setStep] = useState<'pin' | 'summary' | 'lastWarning'>('pin');
   const [error, setError] = useState<string>();
+  const [isDeleting, setIsDeleting] = useState(false);
 
   function deleteLocalData(): void {
-    sessionManager
-      .deleteLocalData(userId)
-      .catch(deletionError => setError(describeSaveError(deletionError)));
+    setIsDeleting(true);
+    sessionManager.deleteLocalData(userId).catch(deletionError => {
+      setError(describeSaveError(deletionError));
+      setIsDeleting(false);
+    });
   }
 
   return (
@@ -56,6 +59,7 @@ export function DeleteLocalDataDialog({ onClose }: { onClose(): void }): ReactEl
           isDestructive
           // A double tap on "Continue" must not land on this button.
           isConfirmFirst
+          isBusy={isDeleting}
           error={error}
           onConfirm={deleteLocalData}
           onCancel={onClose}

@@ -84,12 +84,23 @@ test('signing out while offline warns that signing in needs a connection', async
 });
 
 describe('Delete all local data', () => {
-  async function deleteLocalData() {
+  async function openLastWarning() {
     await pressControl(/^Delete all local data/);
     await enterPin(TEST_PIN);
     await screen.findByText(/This removes 1 client,/);
     await pressControl('Continue');
+  }
+
+  async function deleteLocalData() {
+    await openLastWarning();
     await pressControl('Delete everything');
+  }
+
+  async function interruptDeletion({ files }) {
+    const removePath = jest.spyOn(files, 'remove').mockRejectedValue(new Error('EIO'));
+    await deleteLocalData();
+    await screen.findByRole('button', { name: 'Try again' });
+    removePath.mockRestore();
   }
 
   function listStoredNames({ controls }) {
@@ -123,13 +134,35 @@ describe('Delete all local data', () => {
     expect(await hasStoredPin(reopenedAccount)).toBe(true);
   });
 
+  test('cannot be started again while it is being scheduled', async () => {
+    const { services } = await openSettings();
+    await openLastWarning();
+    jest.spyOn(services.storage, 'setItem').mockReturnValue(new Promise(() => undefined));
+
+    await pressControl('Delete everything');
+
+    expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
+  });
+
+  test('reports an interruption as an unfinished deletion', async () => {
+    const { services } = await openSettings();
+
+    await interruptDeletion(services);
+
+    expect(screen.getByText("The deletion didn't finish")).toBeOnTheScreen();
+  });
+
+  test('offers no route to Sign-in after an interruption', async () => {
+    const { services } = await openSettings();
+
+    await interruptDeletion(services);
+
+    expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
+  });
+
   test('completes at the next launch after an interruption', async () => {
     const tablet = await openSettings();
-    const removePath = tablet.services.files.remove;
-    tablet.services.files.remove = () => Promise.reject(new Error('killed'));
-    await deleteLocalData();
-    await screen.findByRole('button', { name: 'Try again' });
-    tablet.services.files.remove = removePath;
+    await interruptDeletion(tablet.services);
 
     await restartApp(tablet);
     await findHeading('Sign in');
