@@ -3,6 +3,7 @@ import type { ImageFile } from '../../platform/media';
 import type { Account } from '../../store/Account';
 import { removeUnreferencedFiles, saveClientFiles } from '../clients/clientFiles';
 import { recordVisit } from '../clients/clientRepository';
+import { clearSnapshots } from '../shortlist/shortlistRepository';
 import type { ClientPhoto, ClientPhotos, FaceAnchors, PhotoAngle } from './clientPhoto';
 
 type PhotoRow = Omit<ClientPhoto, 'faceAnchors'> & { faceAnchors: string | null };
@@ -79,14 +80,11 @@ export async function updateFaceAnchors(
   });
 }
 
-/** Deletes the client's photos, placements and snapshots. Shortlist items stay. */
+/** Deletes the client's photos, placements and snapshots. Shortlisted frames stay. */
 export async function deletePhotos(account: Account, clientId: string): Promise<void> {
   await account.database.runTransaction(async transaction => {
     await transaction.execute('DELETE FROM client_photos WHERE clientId = ?', [clientId]);
-    await transaction.execute(
-      'UPDATE shortlist_items SET snapshotPath = NULL, snapshotDetails = NULL WHERE clientId = ?',
-      [clientId],
-    );
+    await clearSnapshots(transaction, clientId);
   });
   await removeUnreferencedFiles(account);
 }

@@ -10,13 +10,12 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import type { RouteNavigation } from '../../navigation/routes';
 import { useAccountSelector } from '../../store/hooks';
-import { useSaveFeedback } from '../../store/useSaveFeedback';
 import { radii, spacing } from '../../theme';
 import { selectMode } from '../client-mode/modeSlice';
 import { useActiveClient } from '../clients/useActiveClient';
-import { useRemoveFavouritesMutation, useRemoveShortlistItemsMutation } from './shortlistEndpoints';
 import type { ShortlistItem } from './shortlistItem';
 import { ShortlistPicture } from './ShortlistPicture';
+import { useShortlistRemoval } from './useShortlistRemoval';
 
 interface ShortlistItemDialogProps {
   item: ShortlistItem;
@@ -55,11 +54,9 @@ function ItemPreview({ item, onClose }: ShortlistItemDialogProps): ReactElement 
 export function ShortlistItemDialog({ item, onClose }: ShortlistItemDialogProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RouteNavigation>();
-  const reportSave = useSaveFeedback();
   const mode = useAccountSelector(selectMode);
   const hasPhoto = Boolean(useActiveClient()?.photos.front);
-  const [removeShortlistItems] = useRemoveShortlistItemsMutation();
-  const [removeFavourites] = useRemoveFavouritesMutation();
+  const removeByIds = useShortlistRemoval();
   const [isConfirming, setIsConfirming] = useState(false);
   const isAvailable = item.unavailableReason === null;
 
@@ -69,9 +66,8 @@ export function ShortlistItemDialog({ item, onClose }: ShortlistItemDialogProps)
   }
 
   function removeItem(): void {
-    const removeByIds = mode === 'client' ? removeFavourites : removeShortlistItems;
     onClose();
-    void reportSave(removeByIds([item.id]), t(`shortlist.${mode}.removed`));
+    removeByIds([item.id]);
   }
 
   return (

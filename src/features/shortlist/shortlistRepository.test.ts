@@ -2,6 +2,7 @@ import { buildFrame, buildSupplier } from '../../../dev/fake-server/catalogFixtu
 import { addTestClient, buildAddition, buildSnapshot } from '../../../dev/testing/clientFixtures';
 import { createTestAccount } from '../../../dev/testing/createTestAccount';
 import { removeFrames, upsertFrames, upsertSuppliers } from '../catalog/catalogWriter';
+import { deletePhotos } from '../photos/photoRepository';
 import { saveSupplierChoices } from '../suppliers/supplierRepository';
 import {
   addToShortlist,
@@ -99,6 +100,45 @@ test('removing an item deletes its snapshot file', async () => {
   await removeShortlistItems(account, [id]);
 
   expect(await account.services.files.exists(snapshot.filePath)).toBe(false);
+});
+
+describe('deleting photos', () => {
+  test('leaves one item for the snapshots of one frame and colour', async () => {
+    await addSnapshot('retailer');
+    await addSnapshot('retailer');
+
+    await deletePhotos(account, clientId);
+
+    expect(await getItems()).toMatchObject([{ snapshot: null }]);
+  });
+
+  test('keeps the favourite mark of a later snapshot', async () => {
+    await addSnapshot('retailer');
+    await addSnapshot('client');
+
+    await deletePhotos(account, clientId);
+
+    expect(await getItems()).toMatchObject([{ favourite: true }]);
+  });
+
+  test('keeps a staff item that the client then removes from favourites', async () => {
+    await addSnapshot('client');
+    await addSnapshot('retailer');
+    await deletePhotos(account, clientId);
+
+    await removeFavourites(account, await getItemIds());
+
+    expect(await getItems()).toMatchObject([{ favourite: false }]);
+  });
+
+  test('leaves the items of another client', async () => {
+    await addSnapshot('retailer');
+    await addSnapshot('retailer');
+
+    await deletePhotos(account, await addTestClient(account));
+
+    expect(await getItems()).toHaveLength(2);
+  });
 });
 
 test.each([

@@ -130,6 +130,28 @@ export async function removeShortlistItems(account: Account, itemIds: string[]):
   await removeUnreferencedFiles(account);
 }
 
+/**
+ * Drops the client's snapshots and merges the items of each frame and colour into the first. It is
+ * a favourite if any of them was, and a staff item if any of them was.
+ */
+export async function clearSnapshots(transaction: SqlExecutor, clientId: string): Promise<void> {
+  await transaction.execute(
+    `UPDATE shortlist_items AS items
+     SET snapshotPath = NULL, snapshotDetails = NULL, (favourite, source) = (
+       SELECT max(favourite), iif(max(source = 'retailer'), 'retailer', 'client')
+       FROM shortlist_items WHERE clientId = items.clientId AND variantId = items.variantId
+     )
+     WHERE clientId = ?`,
+    [clientId],
+  );
+  await transaction.execute(
+    `DELETE FROM shortlist_items WHERE clientId = ? AND rowid NOT IN (
+       SELECT min(rowid) FROM shortlist_items WHERE clientId = ? GROUP BY variantId
+     )`,
+    [clientId, clientId],
+  );
+}
+
 /** Deletes only the items that the client added and that have no snapshot. */
 export function removeFavourites({ database }: Account, itemIds: string[]): Promise<void> {
   const parameters = [JSON.stringify(itemIds)];

@@ -7,12 +7,8 @@ import { useAccountSelector } from '../../store/hooks';
 import { useSaveFeedback } from '../../store/useSaveFeedback';
 import type { CatalogFrame } from '../catalog/catalogFrame';
 import { type Mode, selectActiveClientId, selectMode } from '../client-mode/modeSlice';
-import {
-  useAddToShortlistMutation,
-  useGetShortlistQuery,
-  useRemoveFavouritesMutation,
-  useRemoveShortlistItemsMutation,
-} from './shortlistEndpoints';
+import { useAddToShortlistMutation, useGetShortlistQuery } from './shortlistEndpoints';
+import { useShortlistRemoval } from './useShortlistRemoval';
 
 interface ShortlistToggle {
   mode: Mode;
@@ -36,8 +32,7 @@ export function useShortlistToggle(
   const clientId = useAccountSelector(selectActiveClientId);
   const { currentData: shortlist = [] } = useGetShortlistQuery(clientId ?? skipToken);
   const [addToShortlist] = useAddToShortlistMutation();
-  const [removeShortlistItems] = useRemoveShortlistItemsMutation();
-  const [removeFavourites] = useRemoveFavouritesMutation();
+  const removeByIds = useShortlistRemoval();
   const [isConfirming, setIsConfirming] = useState(false);
   if (!clientId) {
     return null;
@@ -49,9 +44,8 @@ export function useShortlistToggle(
   );
 
   function removeItems(): void {
-    const removeByIds = mode === 'client' ? removeFavourites : removeShortlistItems;
     setIsConfirming(false);
-    void reportSave(removeByIds(items.map(item => item.id)), t(`shortlist.${mode}.removed`));
+    removeByIds(items.map(item => item.id));
   }
 
   function toggleSelection(): void {
