@@ -14,7 +14,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 /** Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. */
 const ACCENTS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]/g;
-const APOSTROPHES = /['’ʼ`]/g;
+/** Apostrophes, and the invisible direction marks that a pasted contact carries. */
+const IGNORED_CHARACTERS = /['’ʼ`\u200e\u200f\u202a-\u202e]/g;
 const SEPARATORS = /[\s,\-‐–—]+/g;
 
 /** Folds letter case, accents and separators. Apply it to both stored text and queries. */
@@ -24,7 +25,7 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .replace(ACCENTS, '')
     .replace(REPLACED_LETTERS, letter => LETTER_REPLACEMENTS[letter])
-    .replace(APOSTROPHES, '')
+    .replace(IGNORED_CHARACTERS, '')
     .replace(SEPARATORS, ' ')
     .trim();
 }

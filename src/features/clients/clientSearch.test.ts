@@ -15,6 +15,7 @@ test.each([
   ['GARCIA, José', ['José']],
   ['5550102', ['José']],
   ['(555) 01.02', ['José']],
+  ['\u202a+45 777 8899\u202c', ['Søren']],
   ['garcia 555', ['José']],
   ['soren obrien strauss', ['Søren']],
   ['o’brien', ['Søren']],
