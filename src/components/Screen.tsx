@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours } from '../theme';
 
 interface ScreenFrameProps {
-  background?: 'screen' | 'groupedScreen' | 'darkScreen';
+  background?: 'screen' | 'groupedScreen';
   children: ReactNode;
 }
 

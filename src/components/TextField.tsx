@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -20,8 +20,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Marks the field when its message is shown elsewhere. */
   isInvalid?: boolean;
   trailing?: ReactNode;
-  /** A bottom sheet passes its own input, which moves the sheet above the keyboard. */
-  Input?: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
   ref?: Ref<TextInput>;
   style?: StyleProp<ViewStyle>;
 }
@@ -33,7 +31,6 @@ export function TextField({
   error,
   isInvalid = Boolean(error),
   trailing,
-  Input = TextInput,
   style,
   onFocus,
   onBlur,
@@ -44,7 +41,7 @@ export function TextField({
     <View style={[styles.field, style]}>
       {!isLabelHidden && <Text variant="captionBold">{label}</Text>}
       <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
-        <Input
+        <TextInput
           aria-label={label}
           // Suggestions would show one client's details to the next person holding the tablet.
           autoComplete="off"

@@ -8,7 +8,7 @@ import {
   updateFaceAnchors,
 } from './photoRepository';
 
-const photoApi = localApi.injectEndpoints({
+const photoEndpoints = localApi.injectEndpoints({
   endpoints: build => ({
     getClientPhotos: build.query<ClientPhotos, string>({
       queryFn: createQueryFn(({ database }, clientId) => getClientPhotos(database, clientId)),
@@ -38,4 +38,4 @@ export const {
   useGetClientPhotosQuery,
   useSavePhotosMutation,
   useUpdateFaceAnchorsMutation,
-} = photoApi;
+} = photoEndpoints;

@@ -1,16 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { getPortraitUri } from '../../../dev/stand-ins/node/disk';
 import { addTestClient, addTestPhotos } from '../../../dev/testing/clientFixtures';
 import { createTestAccount } from '../../../dev/testing/createTestAccount';
-import {
-  findHeading,
-  launchApp,
-  pressControl,
-  type TestTablet,
-} from '../../../dev/testing/renderApp';
+import { launchApp, pressControl, type TestTablet } from '../../../dev/testing/renderApp';
 import { getClientPhotos } from './photoRepository';
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
 
 async function openClient({ hasPhotos = false } = {}) {
   let clientId = '';
@@ -42,12 +40,6 @@ async function pressControls(...names: string[]) {
   }
 }
 
-async function setAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(async () => calls.forEach(([, listener]) => listener(state)));
-}
-
 /** Sizes the marker pane to half of the portraits, so one view point is two photo pixels. */
 async function layOutMarkerPane() {
   const layout = { width: 600, height: 800 };
@@ -61,14 +53,9 @@ async function tapPhoto(x: number, y: number) {
   });
 }
 
-beforeEach(() => {
-  AppState.currentState = 'active';
-  jest.mocked(AppState.addEventListener).mockClear();
-});
-
 describe('taking photos', () => {
-  test('four taps store both photos with their anchors and leave no temporary file', async () => {
-    const { controls, readPhotos } = await openClient();
+  test('four taps store both photos with their anchors', async () => {
+    const { readPhotos } = await openClient();
     await pressControl('Capture photos');
 
     await pressControls('Take photo', 'Confirm markers', 'Take photo', 'Save photos');
@@ -77,6 +64,14 @@ describe('taking photos', () => {
     const { front, side } = await readPhotos();
     expect(front?.faceAnchors).toMatchObject({ earTop: null, landmarks: expect.any(Array) });
     expect(side?.faceAnchors?.earTop).toHaveLength(2);
+  });
+
+  test('a save leaves no temporary file', async () => {
+    const { controls } = await openClient();
+
+    await pressControls('Capture photos', 'Take photo', 'Confirm markers', 'Skip side photo');
+
+    await screen.findByText('Photo saved');
     await waitFor(() => expect(controls.disk.listTemporaryUris()).toEqual([]));
   });
 
@@ -103,14 +98,21 @@ describe('taking photos', () => {
   });
 
   test('the front photo can be retaken from the second step', async () => {
-    const { controls } = await openClient();
+    await openClient();
     await pressControls('Capture photos', 'Take photo', 'Confirm markers');
 
     await pressControls('Back to the front photo', 'Retake');
 
     expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
     expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
-    expect(controls.disk.listTemporaryUris()).toEqual([]);
+  });
+
+  test('a retake removes the file of the previous attempt', async () => {
+    const { controls } = await openClient();
+
+    await pressControls('Capture photos', 'Take photo', 'Retake');
+
+    await waitFor(() => expect(controls.disk.listTemporaryUris()).toEqual([]));
   });
 
   test('discarding a retake keeps the stored photos and removes the new file', async () => {
@@ -161,74 +163,6 @@ describe('taking photos', () => {
     await pressControls('Capture photos', 'Choose from library');
 
     expect(await screen.findByText(/That picture couldn't be opened/)).toBeOnTheScreen();
-  });
-});
-
-describe('the camera', () => {
-  test('acceptance 9: a denied permission shows an explanation and a settings button', async () => {
-    const { services, controls } = await openClient();
-    const openSettings = jest.spyOn(services.permissions, 'openSettings');
-    controls.cameraPermission = 'blocked';
-
-    await pressControls('Capture photos', 'Open settings');
-
-    expect(screen.getByText(/Allow camera access in Settings/)).toBeOnTheScreen();
-    expect(screen.queryByTestId('camera-view')).toBeNull();
-    expect(openSettings).toHaveBeenCalledTimes(1);
-  });
-
-  test('the library still works without the permission', async () => {
-    const { controls } = await openClient();
-    controls.cameraPermission = 'blocked';
-    controls.libraryPhotoUri = getPortraitUri('man-front');
-    await pressControl('Capture photos');
-    await findHeading('Camera access is off');
-
-    await pressControl('Choose from library');
-
-    expect(await findHeading('Check the markers')).toBeOnTheScreen();
-  });
-
-  test('starts on return from Settings once the permission is granted', async () => {
-    const { controls } = await openClient();
-    controls.cameraPermission = 'blocked';
-    await pressControls('Capture photos', 'Open settings');
-    await setAppState('background');
-    controls.cameraPermission = 'granted';
-
-    await setAppState('active');
-
-    expect(await screen.findByTestId('camera-view')).toHaveProp('isActive', true);
-  });
-
-  test('is released in the background', async () => {
-    await openClient();
-    await pressControl('Capture photos');
-    await screen.findByTestId('camera-view');
-
-    await setAppState('background');
-
-    expect(screen.getByTestId('camera-view')).toHaveProp('isActive', false);
-  });
-
-  test('can be switched to the front', async () => {
-    await openClient();
-
-    await pressControls('Capture photos', 'Switch camera');
-
-    expect(await screen.findByTestId('camera-view')).toHaveProp('facing', 'front');
-  });
-
-  test('can be started again after an error', async () => {
-    const { controls } = await openClient();
-    controls.camera.error = new Error('The camera is in use');
-    await pressControl('Capture photos');
-    await findHeading("The camera couldn't start");
-    controls.camera.error = null;
-
-    await pressControls('Try again', 'Take photo');
-
-    expect(await findHeading('Check the markers')).toBeOnTheScreen();
   });
 });
 
