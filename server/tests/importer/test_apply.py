@@ -118,7 +118,7 @@ def test_letter_case_does_not_change_ids(import_frames):
     assert frame["variants"][0]["id"] == stored_frame["variants"][0]["id"]
 
 
-def test_frame_value_may_stand_in_only_one_of_its_rows(import_frames):
+def test_frame_value_may_be_given_in_only_one_of_its_rows(import_frames):
     [frame] = import_frames([build_row(shape=""), build_row(colour="Red", shape="oval")])
 
     assert frame["shape"] == "oval"
@@ -135,7 +135,7 @@ def test_removing_more_than_half_is_refused(import_frames, get_refusal, pull_fra
 
     message = get_refusal(build_rows(2, price="120"))
 
-    assert "would remove 3 of the supplier's 5 frames" in message
+    assert "would remove 3 of the 5 frames" in message
     assert pull_frames() == expected_frames
 
 

@@ -33,6 +33,7 @@ def build_price_rows(*prices, currency="EUR"):
         ("$189.00 USD", "USD", 18900),
         ("₹1,20,000.00", "INR", 12000000),
         ("kr. 1.299,00", "DKK", 129900),
+        ("KD 45.5", "KWD", 45500),
         ("12,000", "JPY", 12000),
         ("189.0000", "EUR", 18900),
     ],
@@ -77,13 +78,13 @@ def test_ambiguous_amount_is_refused_with_the_fix(get_refusal, prices):
     assert "row 2, column 'price': '1.234' can mean 1.234 or 1234; pass --decimal-sep" in message
 
 
-def test_other_rows_settle_an_ambiguous_amount(import_frames):
+def test_other_rows_resolve_an_ambiguous_amount(import_frames):
     frames = import_frames(build_price_rows("1.234", "189,50"))
 
     assert [frame["priceMinor"] for frame in frames] == [123400, 18950]
 
 
-def test_option_settles_an_ambiguous_amount(import_frames):
+def test_option_resolves_an_ambiguous_amount(import_frames):
     [frame] = import_frames(build_price_rows("1.234"), "--decimal-separator", ",")
 
     assert frame["priceMinor"] == 123400
@@ -136,8 +137,9 @@ def test_currency_option_never_relabels_a_stated_currency(import_frames):
     assert [frame["currency"] for frame in frames] == ["CAD", "EUR", "CAD"]
 
 
-def test_currency_comes_from_the_price_header(import_frames):
-    [frame] = import_frames("code,size,RRP (GBP)\nA1,52-18-140,189\n")
+@pytest.mark.parametrize("name", ["RRP (GBP)", "GBP RRP", "RRP £ inc VAT", "price_gbp"])
+def test_currency_comes_from_the_price_header(import_frames, name):
+    [frame] = import_frames(f"code,size,{name}\nA1,52-18-140,189\n")
 
     assert frame["currency"] == "GBP"
 

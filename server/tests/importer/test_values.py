@@ -34,10 +34,14 @@ from panto.catalog.importer.vocabulary import (
         (parse_material, "ZYL", "acetate"),
         (parse_material, "STAINLESS STEEL", "metal"),
         (parse_material, "Titanium alloy", "titanium"),
+        (parse_material, "Beta Titanium Alloy", "titanium"),
+        (parse_material, "Plastic (Acetate)", "acetate"),
+        (parse_material, "Plastic/Metal", "mixed"),
         (parse_material, "Acetate & Metal", "mixed"),
         (parse_material, "TR-90", "other"),
         (parse_rim, "Semi-Rimless", "half"),
         (parse_rim, "Semi rimless frame", "half"),
+        (parse_rim, "Half-rimmed", "half"),
         (parse_rim, "Rimless", "rimless"),
     ],
 )
@@ -47,7 +51,16 @@ def test_trade_spelling_is_matched(parse_term, text, expected_value):
 
 @pytest.mark.parametrize(
     "text",
-    ["52-18-140", "52□18 140", "52 / 18 / 140", "52x18x140", "52[]18-140", "52–18–140 mm"],
+    [
+        "52-18-140",
+        "52□18 140",
+        "52 / 18 / 140",
+        "52x18x140",
+        "52[]18-140",
+        "52–18–140 mm",
+        "52?18 140",
+        "52_18_140",
+    ],
 )
 def test_size_is_read_from_one_column(text):
     assert combine_size(text, {}) == (52, 18, 140)
@@ -77,6 +90,7 @@ def test_unusual_real_size_is_accepted(text, expected_size):
     ("text", "measurements", "expected_message"),
     [
         ("52-18", {}, "is not lens, bridge and temple"),
+        ("52-1?-140", {}, "is not lens, bridge and temple"),
         ("5218140", {}, "is not lens, bridge and temple"),
         ("52.5-18-140", {}, "is not lens, bridge and temple"),
         ("50-52-18-140", {}, "is not lens, bridge and temple"),

@@ -70,6 +70,23 @@ def test_currency_comes_from_the_number_format(import_frames, number_format, exp
     assert frame["currency"] == expected_currency
 
 
+def test_currency_symbol_that_only_pads_a_number_format_is_ignored(import_frames):
+    content = encode_with_format(build_sheet_rows(), "F2", r"_-* #,##0.00\ _€_-")
+
+    [frame] = import_frames(content, "--currency", "CHF")
+
+    assert frame["currency"] == "CHF"
+
+
+def test_escaped_line_break_in_an_inline_string_is_whitespace(import_frames):
+    cell_xml = b'<c r="A2" t="inlineStr"><is><t>A1_x000D_\n</t></is>'
+    content = replace_in_sheet(build_sheet_rows(code=1), b'<c r="A2" t="n"><v>1</v>', cell_xml)
+
+    [frame] = import_frames(content, *EUR)
+
+    assert frame["code"] == "A1"
+
+
 @pytest.mark.parametrize(
     ("values", "expected_message"),
     [
@@ -116,7 +133,7 @@ def test_wrong_sheet_dimensions_do_not_hide_rows(import_frames):
     assert len(import_frames(content, *EUR)) == 1
 
 
-def test_cover_and_hidden_sheets_are_passed_over(import_frames):
+def test_cover_and_hidden_sheets_are_skipped(import_frames):
     workbook = build_workbook(
         Cover=[["Spring collection"]], Old=build_sheet_rows("OLD"), Frames=build_sheet_rows("NEW")
     )
@@ -134,6 +151,13 @@ def two_sheets():
 
 def test_several_catalog_sheets_need_the_sheet_option(get_refusal, two_sheets):
     assert "Several sheets hold frames: 'Optical', 'Sun'" in get_refusal(two_sheets, *EUR)
+
+
+def test_catalog_sheet_with_an_unknown_size_header_is_not_skipped(get_refusal):
+    sun_rows = [["Code", "Fit", "Colour", "Price"], ["S1", "58-14-140", "Gold", 100]]
+    content = encode_workbook(build_workbook(Optical=build_sheet_rows(), Sun=sun_rows))
+
+    assert "Several sheets hold frames: 'Optical', 'Sun'" in get_refusal(content, *EUR)
 
 
 def test_named_sheets_form_one_catalog(import_frames, two_sheets):

@@ -74,6 +74,8 @@ def read_text(cell: Cell, max_length: int = MAX_TEXT_LENGTH) -> str:
         raise InvalidValueError(f"{text[:30]!r}… is longer than {max_length} characters")
     if has_invalid_character(text):
         raise InvalidValueError(f"{text!r} has a control character")
+    if "\N{REPLACEMENT CHARACTER}" in text:
+        raise InvalidValueError(f"{text!r} has a character that an earlier conversion lost")
     if SPREADSHEET_ERROR.fullmatch(text):
         raise InvalidValueError(f"{text!r} is a spreadsheet error")
     if text.startswith("="):

@@ -51,6 +51,7 @@ TEXT_PARSERS: dict[Column, Callable[[str], object]] = {
     Column.BRIDGE: parse_measurement,
     Column.TEMPLE: parse_measurement,
     Column.COLOUR: str,
+    Column.COLOUR_CODE: str,
     Column.COLOUR_HEX: parse_colour_hex,
     Column.CURRENCY: parse_currency,
 }

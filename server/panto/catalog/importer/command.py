@@ -33,10 +33,12 @@ def parse_currency_option(
 @click.option(
     "--decimal-separator",
     type=click.Choice(DECIMAL_SEPARATORS),
-    help="Settles prices such as 1.234.",
+    help="The decimal separator of ambiguous prices such as 1.234.",
 )
 @click.option("--sheet", "sheet_names", multiple=True, help="A sheet to import. Repeatable.")
-@click.option("--allow-removals", is_flag=True, help="Allow removing over half of the frames.")
+@click.option(
+    "--allow-removals", is_flag=True, help="Allow removing over half of the frames or colours."
+)
 @click.option("--dry-run", is_flag=True, help="Validate and print the summary, but save nothing.")
 @with_appcontext
 def import_file(file: Path, supplier_name: str, **option_values: Any) -> None:

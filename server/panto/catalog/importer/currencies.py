@@ -36,6 +36,7 @@ CODES_BY_SYMBOL = {
     "zł": "PLN",
     "kč": "CZK",
     "ft": "HUF",
+    "kd": "KWD",
     "lei": "RON",
     "r": "ZAR",
     "rm": "MYR",

@@ -7,8 +7,14 @@ from decimal import Decimal
 from typing import Any
 
 from panto.catalog.importer.currencies import get_currency_exponent
-from panto.catalog.importer.errors import RowProblem, describe_row
+from panto.catalog.importer.errors import RowProblem
 from panto.catalog.importer.headers import Column
+from panto.catalog.importer.identity import (
+    apply_colour_codes,
+    check_item_codes,
+    check_repeated_rows,
+    get_colour_key,
+)
 from panto.catalog.importer.limits import MAX_VARIANT_COUNT
 from panto.catalog.importer.rows import Row
 from panto.catalog.importer.summary import ImportSummary
@@ -34,7 +40,6 @@ VARIANT_COLUMNS = (
     Column.GALLERY,
     Column.TEXTURE,
 )
-DEFAULT_COLOUR_NAME = "Standard"
 
 # As in `Row.values`, a missing key means that the file lacks the column.
 Values = dict[Column, Any]
@@ -49,21 +54,25 @@ class FrameDraft:
 
 
 def build_drafts(
-    rows: Iterable[Row], summary: ImportSummary, problems: list[RowProblem]
+    rows: Sequence[Row], summary: ImportSummary, problems: list[RowProblem]
 ) -> list[FrameDraft]:
     rows_by_frame = defaultdict(list)
     for row in rows:
         rows_by_frame[normalize_key(row.values[Column.CODE]), row.values[Column.SIZE]].append(row)
-    return [build_draft(frame_rows, summary, problems) for frame_rows in rows_by_frame.values()]
+    drafts = [build_draft(frame_rows, summary, problems) for frame_rows in rows_by_frame.values()]
+    check_item_codes(rows, problems)
+    return drafts
 
 
 def build_draft(
     rows: Sequence[Row], summary: ImportSummary, problems: list[RowProblem]
 ) -> FrameDraft:
+    apply_colour_codes(rows)
     rows_by_colour = defaultdict(list)
     for row in rows:
-        colour_name = row.values.get(Column.COLOUR) or DEFAULT_COLOUR_NAME
-        rows_by_colour[normalize_key(colour_name)].append(row)
+        rows_by_colour[get_colour_key(row)].append(row)
+    for colour_rows in rows_by_colour.values():
+        check_repeated_rows(colour_rows, problems)
     if len(rows_by_colour) > MAX_VARIANT_COUNT:
         cause = f"the frame has more than {MAX_VARIANT_COUNT} colours"
         problems.append(rows[-1].create_problem(Column.COLOUR, cause))
@@ -99,10 +108,9 @@ def combine_values(
                 values[column] = value
                 source_row = None if value is None else row
             elif value is not None and not is_same_value(value, values[column]):
-                location = describe_row(source_row.table.sheet_name, source_row.number)
                 cause = (
                     f"{format_value(row, column)} conflicts with "
-                    f"{format_value(source_row, column)} in {location}, "
+                    f"{format_value(source_row, column)} in {source_row.describe_location()}, "
                     f"which has the same {key_name}"
                 )
                 problems.append(row.create_problem(column, cause))

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from enum import StrEnum, auto
+from functools import cached_property
 from itertools import islice
 
 from panto.catalog.importer.cells import Cell, clean_text, split_words
@@ -24,6 +25,7 @@ class Column(StrEnum):
     BRIDGE = auto()
     TEMPLE = auto()
     COLOUR = auto()
+    COLOUR_CODE = auto()
     COLOUR_HEX = auto()
     PRICE = auto()
     CURRENCY = auto()
@@ -35,14 +37,22 @@ class Column(StrEnum):
 
 MEASUREMENT_COLUMNS = (Column.LENS, Column.BRIDGE, Column.TEMPLE)
 
+# Some suppliers give these to a frame, and others to each of its colours.
+ITEM_CODE_GROUPS = (
+    "ref reference",
+    "productcode itemcode itemnumber itemno article articlenumber articleno artno "
+    "artikelnummer codice codigo",
+    "sku mpn",
+)
+RETAIL_WORDS = {"retail", "rrp", "srp", "msrp", "uvp", "pvp", "vk", "consumer", "public"}
+
 # Header names as `normalize_header` returns them. A column takes the first of its groups that
 # the file has, and columns choose in this order, so "Model" is the code only if nothing else is.
 SYNONYM_GROUPS = {
     Column.CODE: (
         "code stylecode stylenumber styleno modelcode modelnumber modelno framecode",
-        "style ref reference productcode itemcode itemnumber itemno article articlenumber "
-        "articleno artno artikelnummer codice codigo",
-        "sku mpn",
+        "style",
+        *ITEM_CODE_GROUPS,
         "model modell modele modello modelo",
     ),
     Column.MODEL: (
@@ -58,13 +68,13 @@ SYNONYM_GROUPS = {
     Column.SIZE: ("size framesize measurements grosse taille", "dimensions"),
     Column.LENS: ("eye eyesize lenswidth lenssize calibre caliber calibro", "lens", "a asize"),
     Column.BRIDGE: ("bridge bridgewidth bridgesize steg pont ponte puente", "dbl"),
-    Column.TEMPLE: ("temple templelength templesize arm armlength sidelength bugel asta",),
+    Column.TEMPLE: ("temple templelength templesize arm armlength sidelength bugel asta branche",),
     Column.COLOUR: (
         "colourname colourdescription",
-        "colour framecolour farbe couleur colore",
+        "colour framecolour farbe couleur coloris colore",
         "frontcolour colourway",
-        "colourcode",
     ),
+    Column.COLOUR_CODE: ("colourcode colournumber colourno", "colour"),
     Column.COLOUR_HEX: ("colourhex hex hexcode hexcolour swatch",),
     Column.PRICE: (
         "retail retailprice rrp srp msrp uvp pvp suggestedretail suggestedretailprice "
@@ -78,7 +88,8 @@ SYNONYM_GROUPS = {
     Column.MODEL_FILE: ("modelfile 3dmodel glb glbfile",),
 }
 HEADER_QUALIFIERS = re.compile(r"(in)?(mm)?(incl?(vat|tax))?$")
-TRAILING_CURRENCY = re.compile(r"(.+?)[\s_(\[]*([A-Za-z]{3}|[A-Z]{0,2}[^\w\s()\[\]])[)\]]?")
+# A symbol, the last three letters of a word, or the text in parentheses.
+CURRENCY_CANDIDATE = re.compile(r"(?<=\()[^)]+|[A-Z]{0,2}\$|[^\w\s]|[A-Za-z]{3}(?![A-Za-z])")
 
 
 @dataclass
@@ -102,22 +113,41 @@ class Header:
         return missing_columns
 
     def list_unrecognised_names(self) -> list[str]:
+        return [self.names[index] for index in self.unrecognised_indexes]
+
+    @cached_property
+    def unrecognised_indexes(self) -> list[int]:
         used_indexes = {index for indexes in self.indexes.values() for index in indexes}
-        return [name for index, name in enumerate(self.names) if name and index not in used_indexes]
+        return [
+            index for index, name in enumerate(self.names) if name and index not in used_indexes
+        ]
+
+    @cached_property
+    def has_item_code(self) -> bool:
+        return is_synonym(normalize_header(self.get_name(Column.CODE)), ITEM_CODE_GROUPS)
+
+
+def is_synonym(key: str, groups: Iterable[str]) -> bool:
+    return any(key in group.split() for group in groups)
+
+
+def has_retail_word(name: str) -> bool:
+    return not RETAIL_WORDS.isdisjoint(split_words(name))
 
 
 def normalize_header(name: str) -> str:
-    key = "".join(split_words(name)).replace("color", "colour")
+    # The Italian "colore" and the French "coloris" are not American spellings.
+    key = re.sub(r"color(?!e$|is$)", "colour", "".join(split_words(name)))
     return HEADER_QUALIFIERS.sub("", key)
 
 
 def split_price_header(name: str) -> tuple[str, frozenset[str]]:
     """Return the normalised name and, for a price header, the currencies that it states."""
-    match = TRAILING_CURRENCY.fullmatch(name)
-    if match and (currencies := match_currencies(match[2])):
-        key = normalize_header(match[1])
-        if any(key in group.split() for group in SYNONYM_GROUPS[Column.PRICE]):
-            return key, currencies
+    for match in CURRENCY_CANDIDATE.finditer(name):
+        if currencies := match_currencies(match[0]):
+            key = normalize_header(name[: match.start()] + name[match.end() :])
+            if is_synonym(key, SYNONYM_GROUPS[Column.PRICE]):
+                return key, currencies
     return normalize_header(name), frozenset()
 
 

@@ -9,8 +9,9 @@ from panto.catalog.enums import FrameType, Gender, Material, RimType, Shape
 from panto.catalog.importer.asset_paths import Asset
 from panto.catalog.importer.colours import UNKNOWN_COLOUR, classify_colour
 from panto.catalog.importer.currencies import get_currency_exponent
-from panto.catalog.importer.drafts import DEFAULT_COLOUR_NAME, FrameDraft, Values
+from panto.catalog.importer.drafts import FrameDraft, Values
 from panto.catalog.importer.headers import Column
+from panto.catalog.importer.identity import DEFAULT_COLOUR_NAME
 from panto.catalog.importer.summary import ImportSummary
 from panto.catalog.records import FrameRecord, VariantRecord
 from panto.identifiers import derive_variant_id
@@ -44,6 +45,11 @@ class FrameMerger:
             for column, (attribute, default) in CLASSIFICATIONS.items()
         }
         variants = self.merge_variants(frame_id, draft, stored.variants if stored else [])
+        if Column.GALLERY in draft.variants[0]:
+            gallery = draft.variants[0][Column.GALLERY] or ()
+            image_urls = [self.asset_urls[asset][0] for asset in gallery]
+        else:
+            variants, image_urls = keep_stored_gallery(variants, stored)
         prices = [variant.price_minor for variant in variants if variant.price_minor is not None]
         currency, currency_exponent = self.merge_currency(draft, stored)
         return FrameRecord(
@@ -58,7 +64,7 @@ class FrameMerger:
             price_minor=min(prices, default=None),
             currency=currency,
             currency_exponent=currency_exponent,
-            image_urls=self.merge_gallery(draft.variants[0], stored),
+            image_urls=image_urls,
             model_url=self.merge_url(
                 values, Column.MODEL_FILE, stored.model_url if stored else None
             ),
@@ -124,11 +130,6 @@ class FrameMerger:
             ),
         )
 
-    def merge_gallery(self, values: Values, stored: FrameRecord | None) -> list[str]:
-        if Column.GALLERY not in values:
-            return stored.image_urls if stored else []
-        return [self.asset_urls[asset][0] for asset in values[Column.GALLERY] or ()]
-
     def merge_url(
         self, values: Values, column: Column, stored_url: str | None, url_index: int = 0
     ) -> str | None:
@@ -139,6 +140,18 @@ class FrameMerger:
     def use_default(self, description: str, default: Any) -> Any:
         self.summary.defaults[description] += 1
         return default
+
+
+def keep_stored_gallery(
+    variants: list[VariantRecord], stored: FrameRecord | None
+) -> tuple[list[VariantRecord], list[str]]:
+    """The gallery shows the first colour, so keep that colour first or drop the gallery."""
+    if stored and stored.image_urls:
+        gallery_variant_id = stored.variants[0].id
+        variants = sorted(variants, key=lambda variant: variant.id != gallery_variant_id)
+        if variants[0].id == gallery_variant_id:
+            return variants, stored.image_urls
+    return variants, []
 
 
 def has_price_column(draft: FrameDraft) -> bool:

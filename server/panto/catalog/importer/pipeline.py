@@ -1,6 +1,6 @@
 """The steps of an import: validate the whole file, then apply it in one transaction."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from itertools import islice
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -15,6 +15,11 @@ from panto.catalog.importer.merge import FrameMerger
 from panto.catalog.importer.options import ImportOptions
 from panto.catalog.importer.pricing import resolve_prices
 from panto.catalog.importer.progress import track_progress
+from panto.catalog.importer.removals import (
+    check_leading_zeros,
+    check_removal_ratio,
+    count_removed_colours,
+)
 from panto.catalog.importer.rows import Row, RowReader
 from panto.catalog.importer.summary import ImportSummary
 from panto.catalog.importer.tables import read_tables
@@ -93,10 +98,13 @@ def apply_drafts(
     stored_ids = current_ids | list_frame_ids(supplier_id, is_removed=True)
     removed_ids = current_ids - drafts_by_id.keys()
     if not allow_removals:
-        check_removal_share(removed_ids, current_ids)
+        check_removal_ratio(len(removed_ids), len(current_ids), "frames of the supplier")
+        added_ids = drafts_by_id.keys() - current_ids
+        check_leading_zeros(load_frame_records(removed_ids).values(), added_ids)
     writer.remove_frames(removed_ids)
     summary.removed_count = len(removed_ids)
 
+    stored_colour_count = 0
     frame_ids = track_progress(drafts_by_id, "Frames applied")
     while batch_ids := list(islice(frame_ids, BATCH_SIZE)):
         stored_frames = load_frame_records(stored_ids.intersection(batch_ids))
@@ -104,20 +112,19 @@ def apply_drafts(
         for frame_id in batch_ids:
             stored_frame = stored_frames.get(frame_id)
             frame = merger.merge_frame(frame_id, drafts_by_id[frame_id], stored_frame)
-            if frame_id not in current_ids:
+            if stored_frame is None or frame_id not in current_ids:
                 summary.added_count += 1
-            elif frame != stored_frame:
-                summary.changed_count += 1
-            else:
-                summary.unchanged_count += 1
+                changed_frames.append(frame)
                 continue
-            changed_frames.append(frame)
+            stored_colour_count += len(stored_frame.variants)
+            if frame == stored_frame:
+                summary.unchanged_count += 1
+            else:
+                summary.changed_count += 1
+                summary.removed_colour_count += count_removed_colours(stored_frame, frame)
+                changed_frames.append(frame)
         writer.save_frames(changed_frames)
-
-
-def check_removal_share(removed_ids: Collection[UUID], current_ids: Collection[UUID]) -> None:
-    if len(removed_ids) * 2 > len(current_ids):
-        raise OperatorError(
-            f"Nothing was imported. The file would remove {len(removed_ids)} of the supplier's "
-            f"{len(current_ids)} frames. If it is the whole catalog, pass --allow-removals."
+    if not allow_removals:
+        check_removal_ratio(
+            summary.removed_colour_count, stored_colour_count, "colours of the frames that it lists"
         )

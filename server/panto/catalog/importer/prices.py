@@ -27,7 +27,8 @@ NUMBER_PATTERNS = {
     for separator, group_separator in (".,", ",.")
 }
 # A bare "$" in a number format stands for the currency of whoever opens the workbook.
-FORMAT_CURRENCY = re.compile(r'\[\$([^-\]]+)|"\s*([^"$\s]+)\s*"|([€£¥₹])')
+# "_€" displays only a space of the symbol's width.
+FORMAT_CURRENCY = re.compile(r'\[\$([^-\]]+)|"\s*([^"$\s]+)\s*"|(?<!_)([€£¥₹])')
 
 
 @dataclass(frozen=True)

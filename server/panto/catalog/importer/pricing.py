@@ -1,4 +1,4 @@
-"""Settles each row's currency and price, which can depend on the file's other rows."""
+"""Resolves each row's currency and price, which can depend on the file's other rows."""
 
 from collections.abc import Collection, Sequence
 from typing import TypeVar

@@ -13,14 +13,17 @@ from panto.catalog.importer.errors import InvalidValueError, RowProblem, describ
 from panto.catalog.importer.headers import MEASUREMENT_COLUMNS, Column, Header
 from panto.catalog.importer.limits import MAX_ROW_COUNT
 from panto.catalog.importer.progress import track_progress
-from panto.catalog.importer.sizes import InvalidSizeError, combine_size
+from panto.catalog.importer.sizes import InvalidSizeError, combine_size, is_complete_size
 from panto.catalog.importer.summary import ImportSummary
 from panto.catalog.importer.tables import Table
 from panto.catalog.importer.vocabulary import UnknownTerm
 from panto.cli import OperatorError
+from panto.identifiers import normalize_key
 
-TOTAL_LABEL = re.compile(r"((sub-?|grand )?totals?|sum|summe)([: ].*)?")
+TOTAL_LABEL = re.compile(r"((sub-?|grand )?totals?|sum|summe)(:.*| \D*)?")
 MIN_NOTE_WORD_COUNT = 4
+# With the code, these identify a row.
+KEY_COLUMNS = (Column.SIZE, Column.COLOUR, Column.COLOUR_CODE)
 
 
 @dataclass(slots=True)
@@ -29,6 +32,11 @@ class Row:
     number: int
     # Has a key for each column in the file. A blank cell is None.
     values: dict[Column, Any]
+    # A hash of the cells in unrecognised columns, which are too many to keep in memory.
+    unrecognised_hash: int
+
+    def describe_location(self) -> str:
+        return describe_row(self.table.sheet_name, self.number)
 
     def create_problem(self, column: Column, cause: str) -> RowProblem:
         column_name = repr(self.table.header.get_name(column))
@@ -57,13 +65,12 @@ class RowReader:
             self.row_count += 1
             if self.row_count > MAX_ROW_COUNT:
                 raise OperatorError(f"The file has more than {MAX_ROW_COUNT:,} rows.")
-            row = Row(table, row_number, values={})
+            row = Row(table, row_number, {}, hash_unrecognised_cells(cells, table.header))
             row_problems = self.parse_cells(row, cells)
             if not row_problems:
                 self.add_row(row)
             elif is_annotation(cells, table.header):
-                location = describe_row(table.sheet_name, row_number)
-                self.summary.ignored[f"{location}, a heading, note or total"] += 1
+                self.summary.ignored[f"{row.describe_location()}, a heading, note or total"] += 1
             else:
                 self.problems += row_problems
 
@@ -91,6 +98,10 @@ class RowReader:
                 causes[column] = str(error)
         if row.values.get(Column.CODE) is None:
             causes.setdefault(Column.CODE, "the value is missing")
+        if causes and is_complete_size(row.values.get(Column.SIZE)):
+            # Beside a complete size, "Lens" or "Temple" can hold a description, such as a tint.
+            for column in MEASUREMENT_COLUMNS:
+                causes.pop(column, None)
         if causes.keys().isdisjoint([Column.SIZE, *MEASUREMENT_COLUMNS]):
             measurements = {
                 column: row.values.pop(column)
@@ -104,13 +115,24 @@ class RowReader:
         return [row.create_problem(column, cause) for column, cause in causes.items()]
 
 
+def hash_unrecognised_cells(cells: Sequence[Cell], header: Header) -> int:
+    texts = (
+        str(cells[index]) if index < len(cells) else "" for index in header.unrecognised_indexes
+    )
+    return hash(tuple(map(normalize_key, texts)))
+
+
 def is_annotation(cells: Sequence[Cell], header: Header) -> bool:
     """Return whether an invalid row is a repeated header, a section heading, a note or a total.
 
-    A lone cell that could be a frame's code is none of these, so its row is refused.
+    A lone cell that could be a frame's code, size or colour is none of these, so its row is
+    refused. Headings start in the first column, whatever that column holds.
     """
     texts = [clean_text(str(cell)).casefold() for cell in cells if not is_blank(cell)]
     if len(texts) == 1:
+        index = next(index for index, cell in enumerate(cells) if not is_blank(cell))
+        if index > 0 and any(index in header.indexes.get(column, ()) for column in KEY_COLUMNS):
+            return False
         has_digit = any(char.isdigit() for char in texts[0])
         if not has_digit or len(texts[0].split()) >= MIN_NOTE_WORD_COUNT:
             return True

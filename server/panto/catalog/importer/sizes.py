@@ -11,7 +11,10 @@ MEASUREMENT_RANGES_MM = {Column.LENS: (25, 170), Column.BRIDGE: (0, 35), Column.
 
 MEASUREMENT = r"([0-9]{1,3})(?:[.,]0+)?(?: ?mm)?"
 # Spaces, dashes, slashes, crosses, and the box of the boxing system with its look-alikes.
-SEPARATOR = r"(?:[\s/|*#x×·•\u2010-\u2015\u2212\u25a0-\u25ff\u2610\u2b1c-]|\[ ?\])+"
+# Saving as Windows-1252 turns the box into a question mark.
+SEPARATOR = (
+    r"(?:(?<=\d)\?(?=\d)|[\s_/|*#x×·•\u2010-\u2015\u2212\u25a0-\u25ff\u2610\u2b1c-]|\[ ?\])+"
+)
 MEASUREMENT_PATTERN = re.compile(MEASUREMENT, re.IGNORECASE)
 SIZE_PATTERN = re.compile(
     f"{MEASUREMENT}(?:{SEPARATOR}{MEASUREMENT})?(?:{SEPARATOR}{MEASUREMENT})?", re.IGNORECASE
@@ -31,6 +34,11 @@ def parse_measurement(text: str) -> int:
     if match is None:
         raise InvalidValueError(f"{text!r} is not a whole number of millimetres")
     return int(match[1])
+
+
+def is_complete_size(size_text: str | None) -> bool:
+    match = SIZE_PATTERN.fullmatch(size_text or "")
+    return match is not None and all(match.groups())
 
 
 def combine_size(size_text: str | None, measurements: Mapping[Column, int | None]) -> Size:

@@ -8,6 +8,7 @@ class ImportSummary:
     changed_count: int = 0
     unchanged_count: int = 0
     removed_count: int = 0
+    removed_colour_count: int = 0
     # Each counter maps a description to the number of times that it applied.
     defaults: Counter[str] = field(default_factory=Counter)
     ignored: Counter[str] = field(default_factory=Counter)
@@ -18,6 +19,8 @@ class ImportSummary:
             f"Frames: {self.added_count} added, {self.changed_count} changed, "
             f"{self.unchanged_count} unchanged, {self.removed_count} removed."
         ]
+        if self.removed_colour_count:
+            lines.append(f"Colours removed from remaining frames: {self.removed_colour_count}.")
         for title, counter in (("Defaults", self.defaults), ("Ignored", self.ignored)):
             if counter:
                 lines.append(f"{title} ({counter.total()}):")

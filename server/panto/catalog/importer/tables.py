@@ -6,13 +6,15 @@ from typing import NamedTuple
 
 from panto.catalog.importer.cells import Cell, Sheet
 from panto.catalog.importer.csv_reader import read_csv_sheet
-from panto.catalog.importer.headers import Header, find_header
+from panto.catalog.importer.headers import Column, Header, find_header, has_retail_word
 from panto.catalog.importer.limits import MAX_CATALOG_BYTES, MAX_HEADER_ROW_NUMBER, MEGABYTE
 from panto.catalog.importer.xlsx_reader import read_xlsx_sheets
 from panto.cli import OperatorError
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
+# A sheet whose header names this many columns holds frames, even if it lacks a required one.
+MIN_CATALOG_COLUMN_COUNT = 3
 
 
 class Table(NamedTuple):
@@ -62,7 +64,12 @@ def select_sheets(sheets: Sequence[Sheet], sheet_names: Sequence[str]) -> list[S
 def select_only_table(tables: Sequence[Table]) -> Table:
     if not tables:
         raise OperatorError("The workbook has no visible worksheet.")
-    catalog_tables = [table for table in tables if not table.header.list_missing_columns()]
+    catalog_tables = [
+        table
+        for table in tables
+        if len(table.header.indexes) >= MIN_CATALOG_COLUMN_COUNT
+        or not table.header.list_missing_columns()
+    ]
     if len(catalog_tables) > 1:
         names = ", ".join(repr(table.sheet_name) for table in catalog_tables)
         raise OperatorError(
@@ -91,3 +98,10 @@ def check_header(table: Table) -> None:
                 f"{subject} has more than one {column} column in row {header.row_number}: "
                 f"{names}. Remove or rename all but one."
             )
+    price_name = header.get_name(Column.PRICE)
+    retail_name = next(filter(has_retail_word, header.list_unrecognised_names()), None)
+    if Column.PRICE in header.indexes and retail_name and not has_retail_word(price_name):
+        raise OperatorError(
+            f"{subject} has both {price_name!r} and {retail_name!r} in row {header.row_number}. "
+            "Rename the one with the retail price to 'Retail Price'."
+        )

@@ -41,6 +41,8 @@ MATERIAL_SYNONYMS = {
     Material.MIXED: "mixed combination combi combo",
     Material.OTHER: "other plastic injected nylon tr90 propionate ultem wood horn carbon",
 }
+# These words describe the material and add no second one, as in "Plastic (Acetate)".
+GENERIC_MATERIAL_WORDS = {Material.ACETATE: "plastic", Material.TITANIUM: "alloy"}
 RIM_SYNONYMS = {
     RimType.FULL: "full fullrim fullrimmed rimmed",
     RimType.HALF: "half halfrim semi semirim semirimless halfrimless supra nylor",
@@ -86,7 +88,8 @@ def parse_gender(text: str) -> Gender:
 
 def parse_rim(text: str) -> RimType:
     rim_types = match_synonyms(text, RIM_SYNONYMS)
-    if rim_types == {RimType.HALF, RimType.RIMLESS}:
+    # "Semi" or "half" qualifies the other word, as in "semi rimless" and "half rimmed".
+    if RimType.HALF in rim_types:
         return RimType.HALF
     return get_only_member(text, rim_types, RimType)
 
@@ -98,4 +101,8 @@ def parse_shape(text: str) -> Shape | UnknownTerm:
 
 def parse_material(text: str) -> Material | UnknownTerm:
     materials = match_synonyms(text, MATERIAL_SYNONYMS)
+    for material, generic_word in GENERIC_MATERIAL_WORDS.items():
+        if material in materials and len(materials) > 1:
+            words = [word for word in split_words(text) if word != generic_word]
+            materials = match_synonyms(" ".join(words), MATERIAL_SYNONYMS)
     return Material.MIXED if len(materials) > 1 else next(iter(materials), UnknownTerm(text))

@@ -12,6 +12,7 @@ from zipfile import ZipFile
 
 from openpyxl.reader.excel import ExcelReader
 from openpyxl.utils import column_index_from_string
+from openpyxl.utils.escape import unescape
 
 from panto.catalog.importer.cells import Cell, NumberCell, Sheet, UnusableCell
 from panto.catalog.importer.limits import (
@@ -136,7 +137,8 @@ def convert_cell(cell: Any) -> Cell:
     if value is None:
         return ""
     if isinstance(value, str | bool):
-        return str(value)
+        # openpyxl leaves escapes such as _x000D_, a carriage return, in the text.
+        return unescape(str(value))
     if isinstance(value, int | float):
         # Spreadsheets keep 15 significant digits. Further digits are binary rounding noise.
         return NumberCell(Decimal(f"{value:.15g}"), cell.number_format)
