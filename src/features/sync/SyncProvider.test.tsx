@@ -131,6 +131,22 @@ test('the grid shows the first page while the first sync still runs', async () =
   expect(await screen.findByText('Ellis')).toBeOnTheScreen();
 });
 
+test('a stored page shows while the next one stalls', async () => {
+  const tablet = await createTablet();
+  const { server } = tablet;
+  server.catalog.put({ frames: [ellis] });
+  server.catalog.put({ frames: [buildFrame({ id: 'odette', modelName: 'Odette' })] });
+  server.catalog.pageSize = 1;
+  const releaseSecondPage = server.holdReplies({ pathPrefix: '/frames', skipCount: 1 });
+  await openCatalog(tablet);
+  server.holdReplies({ pathPrefix: '/frames' });
+
+  releaseSecondPage();
+
+  expect(await screen.findByText('Ellis')).toBeOnTheScreen();
+  expect(screen.getByText(/The catalog is downloading/)).toBeOnTheScreen();
+});
+
 test('a 401 during sync returns to Sign-in', async () => {
   const { server } = await openSyncedCatalog();
   server.setFault('unauthorized');

@@ -9,10 +9,18 @@ import { usePinnedDownloads } from './files/usePinnedDownloads';
 import { restrictToSession } from './restrictToSession';
 import { SyncContext, type SyncServices } from './SyncContext';
 import { syncSlice } from './syncSlice';
+import { type ThrottledInvalidation, useThrottledInvalidation } from './useThrottledInvalidation';
 
-function createSyncServices(account: Account, store: AccountStore): SyncServices {
+/** Open screens query the catalog again at most this often while pages arrive. */
+const REFRESH_INTERVAL_MS = 2000;
+
+function createSyncServices(
+  account: Account,
+  store: AccountStore,
+  refreshCatalog: ThrottledInvalidation,
+): SyncServices {
   return {
-    requestSync: createSyncRunner(account, store),
+    requestSync: createSyncRunner(account, store, refreshCatalog),
     fileCache: new FileCache(account, {
       isConnected: () => store.getState().sync.isConnected,
       onStorageStateChanged: isStorageFull => {
@@ -54,7 +62,11 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactElemen
   const unrestrictedAccount = useAccount();
   const store = useStore<AccountState>() as AccountStore;
   const account = useMemo(() => restrictToSession(unrestrictedAccount), [unrestrictedAccount]);
-  const services = useMemo(() => createSyncServices(account, store), [account, store]);
+  const refreshCatalog = useThrottledInvalidation(['Catalog'], REFRESH_INTERVAL_MS);
+  const services = useMemo(
+    () => createSyncServices(account, store, refreshCatalog),
+    [account, store, refreshCatalog],
+  );
 
   useEffect(
     () => subscribeToSyncTriggers(account, store, services.requestSync),

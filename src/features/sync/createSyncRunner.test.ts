@@ -14,12 +14,18 @@ async function openRunner(frameCount = 1) {
   const frames = Array.from({ length: frameCount }, (_, index) => buildFrame({ id: `f${index}` }));
   const fixture = await openSyncFixture({ suppliers: [buildSupplier()], frames });
   const dispatchSpy = jest.spyOn(fixture.store, 'dispatch');
+  const refreshCatalog = Object.assign(jest.fn(), { flush: jest.fn() });
   return {
     ...fixture,
-    requestSync: createSyncRunner(restrictToSession(fixture.account), fixture.store),
+    refreshCatalog,
+    requestSync: createSyncRunner(
+      restrictToSession(fixture.account),
+      fixture.store,
+      refreshCatalog,
+    ),
     countInvalidations: () =>
       dispatchSpy.mock.calls.filter(([action]) => localApi.util.invalidateTags.match(action))
-        .length,
+        .length + refreshCatalog.mock.calls.length,
   };
 }
 
@@ -65,14 +71,15 @@ test('a sync with no changes invalidates nothing', async () => {
   expect(countInvalidations()).toBe(earlierCount);
 });
 
-test('a burst of pages refreshes screens for the suppliers, the first page and the end', async () => {
-  const { server, requestSync, countInvalidations } = await openRunner(10);
+test('a failed sync refreshes screens at once with the pages that it stored', async () => {
+  const { server, requestSync, refreshCatalog } = await openRunner(3);
   server.catalog.pageSize = 1;
-  jest.spyOn(performance, 'now').mockReturnValue(0);
+  server.setFault('serverError', { pathPrefix: '/frames', skipCount: 2 });
 
   await requestSync();
 
-  expect(countInvalidations()).toBe(3);
+  expect(refreshCatalog).toHaveBeenCalledTimes(2);
+  expect(refreshCatalog.flush).toHaveBeenCalledTimes(1);
 });
 
 test('a failed sync keeps the time of the last successful one', async () => {

@@ -2,26 +2,21 @@ import type { Account } from '../../store/Account';
 import type { AccountStore } from '../../store/createAccountStore';
 import { localApi } from '../../store/localApi';
 import { createSerialRunner } from './createSerialRunner';
-import { createThrottle } from './createThrottle';
 import { syncCatalog } from './protocol/syncCatalog';
 import { getSyncPosition } from './protocol/syncRepository';
 import { type FailureReason, syncSlice } from './syncSlice';
 import { getFailureReason, TransferError } from './TransferError';
-
-/** Open screens query the catalog again at most this often while pages arrive. */
-const REFRESH_INTERVAL_MS = 2000;
+import type { ThrottledInvalidation } from './useThrottledInvalidation';
 
 /** Resolves, after a sync that started after the call, with its failure or null. */
 export type RequestSync = () => Promise<FailureReason | null>;
 
-export function createSyncRunner(account: Account, store: AccountStore): RequestSync {
+export function createSyncRunner(
+  account: Account,
+  store: AccountStore,
+  refreshCatalog: ThrottledInvalidation,
+): RequestSync {
   const { actions } = syncSlice;
-
-  function refreshCatalog(): void {
-    if (!account.closeSignal.aborted) {
-      store.dispatch(localApi.util.invalidateTags(['Catalog']));
-    }
-  }
 
   async function runSync(): Promise<string> {
     const { lastCatalogSyncAt } = await getSyncPosition(account.database);
@@ -30,17 +25,21 @@ export function createSyncRunner(account: Account, store: AccountStore): Request
       throw new TransferError('offline', 'The device has no network connection');
     }
 
-    const throttledRefresh = createThrottle(refreshCatalog, REFRESH_INTERVAL_MS);
     try {
       return await syncCatalog(account, {
-        onSuppliersChanged: refreshCatalog,
+        // Not throttled: an inactive supplier must leave open screens at once.
+        onSuppliersChanged: () => {
+          if (!account.closeSignal.aborted) {
+            store.dispatch(localApi.util.invalidateTags(['Catalog']));
+          }
+        },
         onFramesChanged: progress => {
           store.dispatch(actions.syncProgressed(progress));
-          throttledRefresh.request();
+          refreshCatalog();
         },
       });
     } finally {
-      throttledRefresh.flush();
+      refreshCatalog.flush();
     }
   }
 
