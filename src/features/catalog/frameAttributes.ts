@@ -40,8 +40,14 @@ function getValues(field: AttributeField): readonly string[] {
   return ATTRIBUTE_VALUES[field];
 }
 
+/** A value that only a newer server knows gets the index of `other`, or else an unused one. */
+function getValueIndex(values: readonly string[], value: string): number {
+  const index = values.indexOf(values.includes(value) ? value : 'other');
+  return index >= 0 ? index : CODE_BASE - 1;
+}
+
 function appendDigit(code: number, field: AttributeField, value: string): number {
-  return code * CODE_BASE + getValues(field).indexOf(value);
+  return code * CODE_BASE + getValueIndex(getValues(field), value);
 }
 
 /** Packs the five attributes into one integer, so that one index serves any mix of them. */
@@ -69,8 +75,6 @@ export function listAttributeCodes(selection: AttributeSelection): number[] {
 
 /** Returns an integer with one bit set for each distinct value of `families`. */
 export function encodeColours(families: readonly ColourFamily[]): number {
-  return [...new Set(families)].reduce(
-    (mask, family) => mask + 2 ** COLOUR_FAMILIES.indexOf(family),
-    0,
-  );
+  const bits = families.map(family => 2 ** getValueIndex(COLOUR_FAMILIES, family));
+  return [...new Set(bits)].reduce((mask, bit) => mask + bit, 0);
 }

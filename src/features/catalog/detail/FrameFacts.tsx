@@ -54,7 +54,7 @@ export function FrameFacts({ frame, variant, onSelectVariant }: FrameFactsProps)
   const decentration = pdMm ? describeDecentration(frame, pdMm) : null;
   const attributeLabels = [frame.type, frame.shape, frame.material, frame.rimType, frame.gender]
     .filter(value => value !== 'other')
-    .map(value => t(`catalog.values.${value}`));
+    .map(value => t(`catalog.values.${value}`, { defaultValue: value }));
   return (
     <View style={styles.facts}>
       <View>
