@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildFrame, buildSupplier } from '../../../dev/fake-server/catalogFixtures';
 import { expectCards, openCatalog } from '../../../dev/testing/catalogSteps';
 import { addTestClient } from '../../../dev/testing/clientFixtures';
@@ -158,4 +158,65 @@ test('a failed query shows an error, and "Try again" recovers', async () => {
   await pressControl('Try again');
 
   await expectCards(['Marlow']);
+});
+
+test('a search made for one client is not kept for the next', async () => {
+  await launchApp({ suppliers, frames, arrange: account => addTestClient(account) });
+  await openCatalog();
+  await fillField(SEARCH_LABEL, 'cedar');
+  await expectCards(['Cedar']);
+
+  await pressControl('Back');
+  await openCatalog(/Ada Lovelace/);
+
+  await expectCards(['Aster', 'Birch', 'Cedar']);
+});
+
+test('a supplier that is hidden while the Filter Sheet is open leaves the applied filter', async () => {
+  const { server, services } = await launchApp({ suppliers, frames });
+  await openCatalog();
+  await pressControl('Filters');
+  await pressControl('Nordvik, 1', 'checkbox');
+  services.controls.network.setConnected(false);
+  server.catalog.put({ suppliers: [{ ...suppliers[1], active: false }] });
+  services.controls.network.setConnected(true);
+
+  await pressControl('Apply · 0 frames');
+
+  expect(await screen.findByText(/was removed from the filters/)).toBeOnTheScreen();
+  await expectCards(['Aster', 'Birch']);
+});
+
+test.each([
+  ['the page reloads', ['getCatalogPage']],
+  ['the page and the overview reload', ['getCatalogPage', 'getCatalogOverview']],
+] as const)('no empty state shows after the first sync while %s', async (_, queryNames) => {
+  const tablet = await createTestTablet();
+  await setUpAccount(tablet);
+  const releaseReplies = tablet.server.holdReplies({ pathPrefix: '/frames' });
+  renderApp(tablet);
+  await waitFor(() => expect(tablet.server.requestLog).toContain('/frames'));
+  await openCatalog();
+  await screen.findByRole('checkbox', { name: 'Alder & Finch' });
+  queryNames.forEach(name =>
+    jest.spyOn(catalogRepository, name).mockReturnValue(new Promise(() => {})),
+  );
+
+  releaseReplies();
+  await waitFor(() => expect(catalogRepository.getCatalogPage).toHaveBeenCalled());
+  await waitFor(() => expect(screen.queryByText(/The catalog is downloading/)).toBeNull());
+
+  expect(screen.queryByText(/no frames/i)).not.toBeOnTheScreen();
+});
+
+test('the search field stays available while the first sync has stored no frames', async () => {
+  const tablet = await createTestTablet();
+  await setUpAccount(tablet);
+  tablet.server.holdReplies({ pathPrefix: '/frames' });
+  renderApp(tablet);
+
+  await openCatalog();
+  await screen.findByRole('checkbox', { name: 'Alder & Finch' });
+
+  expect(screen.getByLabelText(SEARCH_LABEL)).toBeOnTheScreen();
 });

@@ -12,7 +12,8 @@ import { CatalogHeaderActions } from '../client-mode/CatalogHeaderActions';
 import { selectIsClientMode } from '../client-mode/modeSlice';
 import { useSyncStatus } from '../sync/useSyncStatus';
 import { useGetCatalogOverviewQuery, useGetCatalogPageQuery } from './catalogEndpoints';
-import { PAGE_SIZE } from './catalogRepository';
+import { countFilterConditions } from './catalogFilter';
+import { type CatalogOverview, type CatalogPage, PAGE_SIZE } from './catalogRepository';
 import { filterSlice } from './filterSlice';
 import { CatalogNotices } from './grid/CatalogNotices';
 import { CatalogToolbar } from './grid/CatalogToolbar';
@@ -22,6 +23,12 @@ import { type OpenResult, PlaceholderRows } from './grid/FrameRow';
 import { useCatalogQuery } from './useCatalogQuery';
 
 const PLACEHOLDER_ROW_COUNT = 4;
+
+/** Whether `page` was read before the frames that `overview` reports had arrived. */
+function isPageBehindOverview({ query, total }: CatalogPage, overview: CatalogOverview): boolean {
+  const hasConditions = query.searchText !== '' || countFilterConditions(query.filter) > 0;
+  return overview.hasVisibleFrames && total === 0 && !hasConditions;
+}
 
 export function CatalogScreen({ navigation }: RouteProps<'Catalog'>): ReactElement {
   const { t } = useTranslation();
@@ -35,12 +42,18 @@ export function CatalogScreen({ navigation }: RouteProps<'Catalog'>): ReactEleme
   const { data: overview } = overviewResult;
   // `data` keeps the previous query's page until the next one loads, so the grid never blinks.
   const { data: firstPage } = pageResult;
+  const isLoading =
+    !overview ||
+    !firstPage ||
+    (!overview.hasFrames && (isSyncing || overviewResult.isFetching)) ||
+    isPageBehindOverview(firstPage, overview);
 
+  // The filter is a dependency because a draft can name a supplier hidden since the sheet opened.
   useEffect(() => {
     if (overview) {
       dispatch(filterSlice.actions.visibleSuppliersLoaded(overview.suppliers.map(({ id }) => id)));
     }
-  }, [dispatch, overview]);
+  }, [dispatch, overview, query.filter]);
 
   const openResult = useCallback<OpenResult>(
     (selection, resultIndex) => {
@@ -50,16 +63,16 @@ export function CatalogScreen({ navigation }: RouteProps<'Catalog'>): ReactEleme
     [dispatch, navigation],
   );
 
-  function reload(): void {
+  function reloadCatalog(): void {
     void overviewResult.refetch();
     void pageResult.refetch();
   }
 
   function renderContent(): ReactElement {
     if (overviewResult.isError || pageResult.isError) {
-      return <LoadFailure onRetry={reload} />;
+      return <LoadFailure onRetry={reloadCatalog} />;
     }
-    if (!overview || !firstPage || (isSyncing && !overview.hasFrames)) {
+    if (isLoading) {
       return (
         <View style={[styles.placeholder, { paddingHorizontal: gutter }]}>
           <PlaceholderRows rowCount={PLACEHOLDER_ROW_COUNT} />
@@ -99,11 +112,11 @@ export function CatalogScreen({ navigation }: RouteProps<'Catalog'>): ReactEleme
       >
         <CatalogHeaderActions />
       </ScreenHeader>
-      {overview?.hasVisibleFrames !== false && (
+      {(isLoading || overview.hasVisibleFrames) && (
         <CatalogToolbar
           query={query}
           suppliers={overview?.suppliers ?? []}
-          total={firstPage?.total}
+          total={isLoading ? undefined : firstPage.total}
         />
       )}
       <CatalogNotices hasFrames={overview?.hasFrames ?? false} />

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { activeClientChanged } from '../client-mode/modeSlice';
 import { type CatalogFilter, EMPTY_FILTER, type SortOrder } from './catalogFilter';
 
 export interface FilterState {
@@ -51,5 +52,12 @@ export const filterSlice = createSlice({
     supplierNoticeDismissed(state) {
       state.removedSupplierCount = 0;
     },
+  },
+  extraReducers: builder => {
+    // Client List and Client Detail dispatch it on focus, so a search ends with its Catalog screen.
+    builder.addCase(activeClientChanged, state => {
+      state.searchText = '';
+      state.openedIndex = 0;
+    });
   },
 });

@@ -33,7 +33,7 @@ export function NoVisibleFrames({
         message={clientMessage ?? t(`catalog.empty.${state}Message`)}
       >
         {!isClientMode && (
-          <Button label={t('catalog.empty.syncNow')} icon="sync-outline" onPress={syncNow} />
+          <Button label={t('sync.syncNow')} icon="sync-outline" onPress={syncNow} />
         )}
       </StateMessage>
     );

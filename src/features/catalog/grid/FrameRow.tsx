@@ -58,7 +58,8 @@ export const FrameRow = memo(function FrameRowContent({
   if (isError && indexInPage === 0) {
     return <LoadFailure onRetry={refetch} />;
   }
-  if (!page) {
+  // A failed reload keeps the earlier page, which can hold frames that are now hidden.
+  if (isError || !page) {
     return <PlaceholderRows rowCount={1} />;
   }
   return (
