@@ -22,8 +22,8 @@ interface DownloadProgressProps {
 
 function DownloadProgress({ name, download, onCancel }: DownloadProgressProps): ReactElement {
   const { t } = useTranslation();
-  const { problem, syncNow } = useSyncStatus();
-  const pauseReason = useAccountSelector(state => state.sync.downloadFailure) ?? problem;
+  const { failure, syncNow } = useSyncStatus();
+  const pauseReason = useAccountSelector(state => state.sync.downloadFailure) ?? failure;
   return (
     <View style={styles.progress}>
       <ProgressBar

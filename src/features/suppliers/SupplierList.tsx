@@ -6,11 +6,12 @@ import { Button } from '../../components/Button';
 import { StateMessage } from '../../components/StateMessage';
 import { colours, radii, spacing } from '../../theme';
 import { useWindowLayout } from '../../theme/useWindowLayout';
+import { searchSuppliers } from '../catalog/searchSuppliers';
 import { useGetOfflineDownloadsQuery } from '../sync/files/fileEndpoints';
 import { SupplierFilterBar } from './SupplierFilterBar';
 import type { SupplierSummary } from './supplierRepository';
 import { SupplierRow } from './SupplierRow';
-import { filterByView, searchSuppliers, type SupplierView } from './supplierViews';
+import { filterByView, type SupplierView } from './supplierViews';
 import { useSeenSuppliers } from './useSeenSuppliers';
 
 interface SupplierListProps {
@@ -30,7 +31,7 @@ export function SupplierList({
   const { t } = useTranslation();
   const { gutter } = useWindowLayout();
   const { data: downloads } = useGetOfflineDownloadsQuery();
-  const noteSupplierShown = useSeenSuppliers();
+  const recordSupplierShown = useSeenSuppliers();
   const [query, setQuery] = useState('');
   const [view, setView] = useState<SupplierView>('all');
   const matches = searchSuppliers(suppliers, query);
@@ -86,7 +87,7 @@ export function SupplierList({
             download={downloads?.[item.id]}
             onToggle={onToggle}
             onEndDownloadRequest={onEndDownloadRequest}
-            onNewSupplierShown={noteSupplierShown}
+            onNewSupplierShown={recordSupplierShown}
           />
         </View>
       )}

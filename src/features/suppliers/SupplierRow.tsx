@@ -47,7 +47,7 @@ export const SupplierRow = memo(function SupplierRowContent({
   const { t } = useTranslation();
   const { isCompact } = useWindowLayout();
   const { id, name, isNew } = supplier;
-  const isOffered = isInView(supplier, 'enabled');
+  const isVisible = isInView(supplier, 'enabled');
 
   useEffect(() => {
     if (isNew) {
@@ -55,7 +55,7 @@ export const SupplierRow = memo(function SupplierRowContent({
     }
   }, [id, isNew, onNewSupplierShown]);
 
-  const downloadControl = isOffered && supplier.frameCount > 0 && (
+  const downloadControl = isVisible && supplier.frameCount > 0 && (
     <OfflineDownloadControl
       supplier={supplier}
       download={download}
@@ -67,7 +67,7 @@ export const SupplierRow = memo(function SupplierRowContent({
       <View style={[styles.mainLine, isCompact && styles.compactMainLine]}>
         <CatalogPicture
           url={supplier.thumbnailUrl}
-          isGreyed={!isOffered}
+          isGreyed={!isVisible}
           placeholderIcon="glasses-outline"
           style={[styles.thumbnail, isCompact && styles.compactThumbnail]}
         />
@@ -75,7 +75,7 @@ export const SupplierRow = memo(function SupplierRowContent({
           <View style={styles.nameLine}>
             <Text
               variant={isCompact ? 'bodyBold' : 'subheading'}
-              colour={isOffered ? 'text' : 'secondaryText'}
+              colour={isVisible ? 'text' : 'secondaryText'}
               style={styles.name}
             >
               {name}
@@ -93,7 +93,7 @@ export const SupplierRow = memo(function SupplierRowContent({
           // A recycled cell would otherwise animate from the previous supplier's state.
           key={id}
           label={name}
-          isOn={isOffered}
+          isOn={isVisible}
           isDisabled={!supplier.isActive}
           onChange={isEnabled => onToggle(supplier, isEnabled)}
         />

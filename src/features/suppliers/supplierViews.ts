@@ -1,4 +1,3 @@
-import { splitSearchTerms } from '../../database/searchText';
 import type { SupplierSummary } from './supplierRepository';
 
 /** An inactive supplier is neither enabled nor disabled, so only "All" lists it. */
@@ -18,11 +17,6 @@ export function isInView(supplier: SupplierSummary, view: SupplierView): boolean
 
 export function filterByView(suppliers: SupplierSummary[], view: SupplierView): SupplierSummary[] {
   return suppliers.filter(supplier => isInView(supplier, view));
-}
-
-export function searchSuppliers(suppliers: SupplierSummary[], query: string): SupplierSummary[] {
-  const terms = splitSearchTerms(query);
-  return suppliers.filter(supplier => terms.every(term => supplier.searchName.includes(term)));
 }
 
 /**

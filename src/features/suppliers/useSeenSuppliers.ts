@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useAccount } from '../../store/Account';
 import { useMarkSuppliersSeenMutation } from './supplierEndpoints';
 
-/** Returns a function that notes a supplier as shown. Its "New" mark ends when the screen closes. */
+/** Returns a function that records a supplier as shown. Its "New" mark ends on unmount. */
 export function useSeenSuppliers(): (supplierId: string) => void {
   const { closeSignal } = useAccount();
   const [markSuppliersSeen] = useMarkSuppliersSeenMutation();

@@ -10,9 +10,9 @@ import { useSyncStatus } from './useSyncStatus';
 /** Says why the catalog may be out of date. Renders nothing while sync and downloads work. */
 export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
-  const { problem, isOffline, isSyncing, lastSyncAt, syncNow } = useSyncStatus();
+  const { failure, isOffline, isSyncing, lastSyncAt, syncNow } = useSyncStatus();
   const isClientMode = useAccountSelector(selectIsClientMode);
-  if (!problem) {
+  if (!failure) {
     return null;
   }
 
@@ -24,7 +24,7 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): Reac
     <Banner
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone={isOffline ? 'warning' : 'error'}
-      message={isOffline ? offlineMessage : t(`sync.failure.${problem}`)}
+      message={isOffline ? offlineMessage : t(`sync.failure.${failure}`)}
       action={isClientMode ? undefined : { label: actionLabel, onPress: syncNow }}
       style={style}
     />

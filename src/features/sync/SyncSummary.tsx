@@ -39,9 +39,9 @@ interface SyncSummaryProps {
 /** The sync status, the last sync time or the progress, and "Sync now". */
 export function SyncSummary({ align = 'start', style }: SyncSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { isSyncing, problem, lastSyncAt, syncNow } = useSyncStatus();
+  const { isSyncing, failure, lastSyncAt, syncNow } = useSyncStatus();
   const progress = useAccountSelector(state => state.sync.progress);
-  const status = isSyncing ? 'syncing' : (problem ?? 'upToDate');
+  const status = isSyncing ? 'syncing' : (failure ?? 'upToDate');
   const { icon, colour } = STATUS_APPEARANCES[status];
 
   return (

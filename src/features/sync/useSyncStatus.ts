@@ -11,7 +11,7 @@ export interface SyncStatus {
   /** The device has no connection, or the last sync did not reach the server. */
   isOffline: boolean;
   /** What keeps the catalog or its files from being current. */
-  problem: FailureReason | null;
+  failure: FailureReason | null;
   /** Whether a sync has ever finished. Frames can be readable before that. */
   hasSynced: boolean;
   lastSyncAt: string | null;
@@ -19,7 +19,11 @@ export interface SyncStatus {
   syncNow(): void;
 }
 
-function getProblem({ isConnected, failure, isStorageFull }: SyncState): FailureReason | null {
+function getCurrentFailure({
+  isConnected,
+  failure,
+  isStorageFull,
+}: SyncState): FailureReason | null {
   if (!isConnected) {
     return 'offline';
   }
@@ -31,26 +35,26 @@ export function useSyncStatus(): SyncStatus {
   const showToast = useToast();
   const { closeSignal } = useAccount();
   const { requestSync } = useSyncServices();
-  const { isSyncing, problem, lastSyncAt } = useAccountSelector(
+  const { isSyncing, failure, lastSyncAt } = useAccountSelector(
     ({ sync }) => ({
       isSyncing: sync.isSyncing,
-      problem: getProblem(sync),
+      failure: getCurrentFailure(sync),
       lastSyncAt: sync.lastSyncAt,
     }),
     shallowEqual,
   );
 
   async function syncNow(): Promise<void> {
-    const failure = await requestSync();
-    if (failure && !closeSignal.aborted) {
-      showToast({ message: t(`sync.failure.${failure}`), isError: true });
+    const syncFailure = await requestSync();
+    if (syncFailure && !closeSignal.aborted) {
+      showToast({ message: t(`sync.failure.${syncFailure}`), isError: true });
     }
   }
 
   return {
     isSyncing,
-    isOffline: problem === 'offline',
-    problem,
+    isOffline: failure === 'offline',
+    failure,
     hasSynced: lastSyncAt !== null,
     lastSyncAt,
     syncNow: () => void syncNow(),

@@ -48,8 +48,8 @@ export function SupplierChips({
   onShowMore,
 }: SupplierChipsProps): ReactElement {
   const { t } = useTranslation();
-  const featured = getFeaturedSuppliers(suppliers, filter.supplierId, MAX_QUICK_SUPPLIERS);
-  const unlistedCount = suppliers.length - featured.length;
+  const featuredSuppliers = getFeaturedSuppliers(suppliers, filter.supplierId, MAX_QUICK_SUPPLIERS);
+  const unlistedCount = suppliers.length - featuredSuppliers.length;
   return (
     <ChipRow>
       <Chip
@@ -66,7 +66,7 @@ export function SupplierChips({
           onPress={onShowMore}
         />
       )}
-      {featured.map(({ id, name }) => {
+      {featuredSuppliers.map(({ id, name }) => {
         const isSelected = filter.supplierId.includes(id);
         return (
           <Chip

@@ -82,6 +82,7 @@ export function FilterFields({
     <ScrollView
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       onLayout={revealAfterLayout}
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
     >

@@ -13,7 +13,7 @@ import { useGetMatchCountQuery, useGetOptionCountsQuery } from '../catalogEndpoi
 import { type CatalogCriteria, type CatalogFilter, RANGE_FIELDS } from '../catalogFilter';
 import type { VisibleSupplier } from '../catalogRepository';
 import { FilterFields } from './FilterFields';
-import { PROBLEM_DELAY_MS } from './RangeSection';
+import { ERROR_DELAY_MS } from './RangeSection';
 import { useFilterDraft } from './useFilterDraft';
 
 export interface FilterFormProps {
@@ -39,8 +39,8 @@ export function FilterForm({
   const criteria = { filter: draft.filter, searchText, storeCurrency };
   const { data: total } = useGetMatchCountQuery(criteria);
   const { data: counts } = useGetOptionCountsQuery(criteria);
-  const invalidField = RANGE_FIELDS.find(field => draft.rangeProblems[field]);
-  const [delayedInvalidField] = useDebounce(invalidField, PROBLEM_DELAY_MS);
+  const invalidField = RANGE_FIELDS.find(field => draft.rangeErrors[field]);
+  const [delayedInvalidField] = useDebounce(invalidField, ERROR_DELAY_MS);
 
   return (
     <View style={[styles.form, { paddingBottom: insets.bottom }]}>
@@ -58,7 +58,7 @@ export function FilterForm({
         areSuppliersFirst={areSuppliersFirst}
       />
       {invalidField && delayedInvalidField && (
-        <Text variant="caption" colour="error" isCentred style={styles.problem}>
+        <Text variant="caption" colour="error" isCentred style={styles.error}>
           {t('catalog.filter.fixRange', { field: t(`catalog.fields.${invalidField}`) })}
         </Text>
       )}
@@ -66,7 +66,7 @@ export function FilterForm({
         <Button
           label={t('catalog.filter.clear')}
           variant="outlined"
-          onPress={draft.clear}
+          onPress={draft.clearFilter}
           style={!isCompact && styles.button}
         />
         <Button
@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingBottom: spacing.sm,
   },
-  problem: { padding: spacing.sm, backgroundColor: colours.errorTint },
+  error: { padding: spacing.sm, backgroundColor: colours.errorTint },
   button: { flex: 1 },
 });

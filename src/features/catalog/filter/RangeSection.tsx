@@ -13,7 +13,7 @@ import { RANGE_LIMITS } from './rangeInput';
 import type { FilterDraft } from './useFilterDraft';
 
 /** The "5" of "52" is out of range, so a message waits for a pause in typing. */
-export const PROBLEM_DELAY_MS = 500;
+export const ERROR_DELAY_MS = 500;
 const MAX_INPUT_LENGTH = 14;
 
 interface RangeSectionProps {
@@ -27,8 +27,8 @@ export function RangeSection({ field, draft }: RangeSectionProps): ReactElement 
   const title = t(`catalog.fields.${field}`);
   const texts = draft.rangeTexts[field];
   const limits = RANGE_LIMITS[field];
-  const [delayedProblem] = useDebounce(draft.rangeProblems[field], PROBLEM_DELAY_MS);
-  const problem = delayedProblem && draft.rangeProblems[field];
+  const [delayedError] = useDebounce(draft.rangeErrors[field], ERROR_DELAY_MS);
+  const error = delayedError && draft.rangeErrors[field];
 
   function renderBound(bound: 'min' | 'max'): ReactElement {
     return (
@@ -40,7 +40,7 @@ export function RangeSection({ field, draft }: RangeSectionProps): ReactElement 
         maxLength={MAX_INPUT_LENGTH}
         value={texts[bound]}
         onChangeText={text => draft.setRangeTexts(field, { ...texts, [bound]: text })}
-        isInvalid={Boolean(problem)}
+        isInvalid={Boolean(error)}
         style={styles.bound}
       />
     );
@@ -57,7 +57,7 @@ export function RangeSection({ field, draft }: RangeSectionProps): ReactElement 
         {renderBound('max')}
       </View>
       <FieldError
-        message={problem && t(`catalog.range.errors.${problem}`, { field: title, ...limits })}
+        message={error && t(`catalog.range.errors.${error}`, { field: title, ...limits })}
       />
     </FilterSection>
   );

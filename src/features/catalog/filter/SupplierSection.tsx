@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
-import { splitSearchTerms } from '../../../database/searchText';
 import type { VisibleSupplier } from '../catalogRepository';
 import type { OptionCounts } from '../optionCounts';
+import { searchSuppliers } from '../searchSuppliers';
 import { getFeaturedSuppliers } from './featuredSuppliers';
 import { FilterSection, OptionChip, OptionList } from './FilterSection';
 import type { FilterDraft } from './useFilterDraft';
@@ -21,12 +21,9 @@ export function SupplierSection({ suppliers, draft, counts }: SupplierSectionPro
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const selectedIds = draft.filter.supplierId;
-  const terms = splitSearchTerms(searchText);
-  const matches = suppliers.filter(({ searchName }) =>
-    terms.every(term => searchName.includes(term)),
-  );
-  const listed = getFeaturedSuppliers(matches, selectedIds, MAX_LISTED_SUPPLIERS);
-  const unlistedCount = matches.length - listed.length;
+  const matches = searchSuppliers(suppliers, searchText);
+  const listedSuppliers = getFeaturedSuppliers(matches, selectedIds, MAX_LISTED_SUPPLIERS);
+  const unlistedCount = matches.length - listedSuppliers.length;
   return (
     <FilterSection title={t('catalog.fields.supplierId')}>
       {suppliers.length > MAX_LISTED_SUPPLIERS && (
@@ -38,7 +35,7 @@ export function SupplierSection({ suppliers, draft, counts }: SupplierSectionPro
         />
       )}
       <OptionList>
-        {listed.map(({ id, name }) => (
+        {listedSuppliers.map(({ id, name }) => (
           <OptionChip
             key={id}
             label={name}

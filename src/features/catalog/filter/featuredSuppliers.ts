@@ -9,11 +9,13 @@ export function getFeaturedSuppliers(
   selectedIds: string[],
   limit: number,
 ): VisibleSupplier[] {
-  const largest = [...suppliers].sort((a, b) => b.frameCount - a.frameCount).slice(0, limit);
+  const largestSuppliers = [...suppliers]
+    .sort((a, b) => b.frameCount - a.frameCount)
+    .slice(0, limit);
   return [
     ...suppliers.filter(
-      supplier => !largest.includes(supplier) && selectedIds.includes(supplier.id),
+      supplier => !largestSuppliers.includes(supplier) && selectedIds.includes(supplier.id),
     ),
-    ...suppliers.filter(supplier => largest.includes(supplier)),
+    ...suppliers.filter(supplier => largestSuppliers.includes(supplier)),
   ];
 }

@@ -5,10 +5,10 @@ export interface RangeTexts {
   max: string;
 }
 
-export type RangeProblem = 'notNumber' | 'outsideLimits' | 'reversed';
+export type RangeErrorCode = 'notNumber' | 'outsideLimits' | 'reversed';
 
 export type ParsedRange =
-  { range: NumberRange; error?: never } | { range?: never; error: RangeProblem };
+  { range: NumberRange; error?: never } | { range?: never; error: RangeErrorCode };
 
 /** Limits on typed bounds. Catalog data can lie outside them. */
 export const RANGE_LIMITS: Record<RangeField, { min: number; max: number }> = {

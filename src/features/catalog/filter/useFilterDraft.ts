@@ -8,18 +8,18 @@ import {
   type RangeField,
   toggleOption,
 } from '../catalogFilter';
-import { formatRangeTexts, parseRange, type RangeProblem, type RangeTexts } from './rangeInput';
+import { formatRangeTexts, parseRange, type RangeErrorCode, type RangeTexts } from './rangeInput';
 import { useStoreExponent } from './useStoreExponent';
 
 export interface FilterDraft {
   /** An invalid range is open here. */
   filter: CatalogFilter;
   rangeTexts: Record<RangeField, RangeTexts>;
-  rangeProblems: Partial<Record<RangeField, RangeProblem>>;
+  rangeErrors: Partial<Record<RangeField, RangeErrorCode>>;
   toggleOption(field: OptionField, value: string): void;
   toggleInStore(): void;
   setRangeTexts(field: RangeField, texts: RangeTexts): void;
-  clear(): void;
+  clearFilter(): void;
 }
 
 function getRangeTexts(filter: CatalogFilter): FilterDraft['rangeTexts'] {
@@ -38,21 +38,21 @@ export function useFilterDraft(appliedFilter: CatalogFilter): FilterDraft {
   const [rangeTexts, setAllRangeTexts] = useState(() => getRangeTexts(appliedFilter));
 
   const filter = { ...options };
-  const rangeProblems: FilterDraft['rangeProblems'] = {};
+  const rangeErrors: FilterDraft['rangeErrors'] = {};
   for (const field of RANGE_FIELDS) {
     const { range, error } = parseRange(field, rangeTexts[field], currencyExponent);
     filter[field] = range ?? OPEN_RANGE;
-    rangeProblems[field] = error;
+    rangeErrors[field] = error;
   }
 
   return {
     filter,
     rangeTexts,
-    rangeProblems,
+    rangeErrors,
     toggleOption: (field, value) => setOptions(current => toggleOption(current, field, value)),
     toggleInStore: () => setOptions(current => ({ ...current, isInStore: !current.isInStore })),
     setRangeTexts: (field, texts) => setAllRangeTexts(current => ({ ...current, [field]: texts })),
-    clear() {
+    clearFilter() {
       setOptions(EMPTY_FILTER);
       setAllRangeTexts(getRangeTexts(EMPTY_FILTER));
     },
