@@ -13,6 +13,8 @@ export interface LocalError {
 export const localApi = createApi({
   reducerPath: 'local',
   baseQuery: fakeBaseQuery<LocalError>(),
+  // The default waits until no request is pending, and serves hidden frames meanwhile.
+  invalidationBehavior: 'immediately',
   tagTypes: ['Retailer', 'Client', 'Shortlist', 'Placement', 'Catalog', 'CatalogFiles'],
   endpoints: () => ({}),
 });

@@ -12,6 +12,7 @@ import {
   setUpAccount,
 } from '../../../dev/testing/renderApp';
 import { saveSupplierChoices } from '../suppliers/supplierRepository';
+import * as pinnedFrameRepository from '../sync/files/pinnedFrameRepository';
 import * as catalogRepository from './catalogRepository';
 
 const SEARCH_LABEL = 'Search model, code or supplier';
@@ -219,4 +220,20 @@ test('the search field stays available while the first sync has stored no frames
   await screen.findByRole('checkbox', { name: 'Alder & Finch' });
 
   expect(screen.getByLabelText(SEARCH_LABEL)).toBeOnTheScreen();
+});
+
+test('a reopened catalog omits a disabled supplier while another query is still running', async () => {
+  await launchApp({ suppliers, frames });
+  await openCatalog();
+  await expectCards(['Aster', 'Birch', 'Cedar']);
+  await pressControl('Back');
+  jest.spyOn(pinnedFrameRepository, 'getOfflineDownloads').mockReturnValue(new Promise(() => {}));
+  await pressControl('Vendors');
+  await pressControl('Nordvik', 'switch');
+  await screen.findByText('Nordvik disabled');
+  await pressControl('Back');
+
+  await openCatalog();
+
+  expect(screen.queryByText('Cedar')).not.toBeOnTheScreen();
 });
