@@ -100,7 +100,7 @@ export function createSqliteService(disk: VirtualDisk, config?: SqlJsConfig): Sq
   };
 }
 
-/** Opens a new, empty database on each call and never saves it, so a benchmark times SQL alone. */
+/** Opens a new, empty database on each call and never saves it, which keeps property tests quick. */
 export function createUnsavedSqliteService(): SqliteService {
   return {
     async openConnection() {
