@@ -43,18 +43,10 @@ export const createCatalog = `
     variants TEXT NOT NULL
   );
 
-  -- Each index covers every filter and sort column, so only the rows of one page are read.
+  -- Covers every filter and sort column. createDeferredIndexes adds two more after the first sync.
   CREATE INDEX frames_by_supplier ON frames (
     supplierId, lensWidthMm, bridgeMm, templeMm, colourMask, lowestPrice, highestPrice, currency,
     attributeCode, variantPrices, searchText
-  );
-  CREATE INDEX frames_by_attributes ON frames (
-    attributeCode, lensWidthMm, bridgeMm, templeMm, colourMask, lowestPrice, highestPrice, currency,
-    supplierId, variantPrices, searchText
-  );
-  CREATE INDEX frames_by_name ON frames (
-    searchText, lensWidthMm, bridgeMm, templeMm, colourMask, lowestPrice, highestPrice, currency,
-    attributeCode, supplierId, variantPrices
   );
 
   CREATE INDEX stale_frames ON frames (isStale) WHERE isStale;

@@ -8,6 +8,7 @@ import { type CatalogFilter, OPEN_RANGE, OPTION_FIELDS } from './catalogFilter';
 import { toMajorUnits } from './catalogFrame';
 import { getCatalogPage, getVisibleFrame, setStockFlag } from './catalogRepository';
 import { ATTRIBUTE_VALUES, COLOUR_FAMILIES } from './frameAttributes';
+import { createDeferredIndexes } from './frameIndexes';
 import { findMatchedVariant } from './matchedVariant';
 import { getOptionCounts } from './optionCounts';
 
@@ -85,6 +86,7 @@ async function disableSuppliers(disabledIds: string[]) {
 
 beforeAll(async () => {
   database = await openCatalogDatabase(suppliers, frames);
+  await createDeferredIndexes(database);
   for (const frameId of stockFrameIds) {
     await setStockFlag(database, frameId, true);
   }
@@ -111,6 +113,24 @@ test('any page has the total, members and order of a plain predicate and sort', 
       },
     ),
     { seed: SEED, numRuns: 300 },
+  );
+});
+
+test('a page is the same before the deferred indexes are built', async () => {
+  const firstSyncDatabase = await openCatalogDatabase(suppliers, frames);
+  for (const frameId of stockFrameIds) {
+    await setStockFlag(firstSyncDatabase, frameId, true);
+  }
+  await disableSuppliers([]);
+  await fc.assert(
+    fc.asyncProperty(queryArbitrary, async query => {
+      const request = { query, offset: 0, limit: PAGE_SIZE };
+
+      const page = await getCatalogPage(firstSyncDatabase, request);
+
+      expect(page).toEqual(await getCatalogPage(database, request));
+    }),
+    { seed: SEED, numRuns: 60 },
   );
 });
 

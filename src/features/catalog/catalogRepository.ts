@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '../../database/Database';
 import type { CatalogCriteria, CatalogQuery } from './catalogFilter';
 import type { CatalogFrame } from './catalogFrame';
+import { getIndexedSource } from './frameIndexes';
 import {
   getMatchCondition,
   getMatchOrder,
@@ -55,6 +56,8 @@ export const PAGE_SIZE = 24;
 
 /** Below this many matches, one pass over an index can both count and sort them. */
 const SINGLE_PASS_LIMIT = 1000;
+/** Comparing text makes each further pass cost more than holding this many matches. */
+const SINGLE_PASS_SEARCH_LIMIT = 10_000;
 
 const FRAME_COLUMNS = `id, supplierId, modelName, code, type, gender, shape, material, rimType,
   lensWidthMm, bridgeMm, templeMm, priceMinor, currency, currencyExponent, modelUrl, updatedAt,
@@ -76,8 +79,9 @@ export async function countMatches(
   criteria: CatalogCriteria,
 ): Promise<number> {
   const { sql, parameters } = getMatchCondition(criteria);
+  const source = await getMatchSource(executor, criteria.filter);
   const [{ total }] = await executor.selectRows<{ total: number }>(
-    `SELECT count(*) AS total FROM ${getMatchSource(criteria.filter)} WHERE ${sql}`,
+    `SELECT count(*) AS total FROM ${source} WHERE ${sql}`,
     parameters,
   );
   return total;
@@ -90,20 +94,21 @@ async function findSinglePassKeys(
 ): Promise<PageKeys | null> {
   const condition = getMatchCondition(query);
   const order = getMatchOrder(query);
+  const source = await getMatchSource(executor, query.filter, 'frames_by_attributes');
+  const matchLimit = query.searchText ? SINGLE_PASS_SEARCH_LIMIT : SINGLE_PASS_LIMIT;
   // With no matches or too many, the left join yields one row that holds only the total.
   const rows = await executor.selectRows<{ rowid: number | null; total: number }>(
     `WITH matches AS MATERIALIZED (
-       SELECT ${INDEXED_COLUMNS} FROM ${getMatchSource(query.filter, 'frames_by_attributes')}
-       WHERE ${condition.sql} LIMIT ${SINGLE_PASS_LIMIT}
+       SELECT ${INDEXED_COLUMNS} FROM ${source} WHERE ${condition.sql} LIMIT ${matchLimit}
      )
      SELECT rowid, total FROM (SELECT count(*) AS total FROM matches)
-     LEFT JOIN matches ON total < ${SINGLE_PASS_LIMIT}
+     LEFT JOIN matches ON total < ${matchLimit}
      ORDER BY ${order.sql} LIMIT ?`,
     [...condition.parameters, ...order.parameters, limit],
   );
   const [{ total }] = rows;
   const rowIds = rows.map(row => row.rowid).filter(rowId => rowId !== null);
-  return total < SINGLE_PASS_LIMIT ? { rowIds, total } : null;
+  return total < matchLimit ? { rowIds, total } : null;
 }
 
 async function getTwoPassKeys(
@@ -114,8 +119,8 @@ async function getTwoPassKeys(
   // With many matches, walking the name index fills a page sooner than sorting them does.
   const source =
     query.sort.order === 'name' && total >= SINGLE_PASS_LIMIT
-      ? 'frames INDEXED BY frames_by_name'
-      : getMatchSource(query.filter);
+      ? await getIndexedSource(executor, 'frames_by_name')
+      : await getMatchSource(executor, query.filter);
   const condition = getMatchCondition(query);
   const order = getMatchOrder(query);
   const rows = await executor.selectRows<{ rowid: number }>(

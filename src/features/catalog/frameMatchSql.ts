@@ -1,3 +1,4 @@
+import type { SqlExecutor } from '../../database/Database';
 import { splitSearchTerms } from '../../database/searchText';
 import type { SqlValue } from '../../platform/sqlite';
 import {
@@ -9,6 +10,7 @@ import {
   type NumberRange,
 } from './catalogFilter';
 import { ATTRIBUTE_FIELDS, encodeColours, listAttributeCodes } from './frameAttributes';
+import { type FrameIndex, getIndexedSource, NAME_INDEX_COLUMNS } from './frameIndexes';
 import { getVisibilitySql } from './visibility';
 
 export interface SqlFragment {
@@ -16,9 +18,8 @@ export interface SqlFragment {
   parameters: SqlValue[];
 }
 
-/** The columns of `frames_by_name`, in its order. Every sort reads only these. */
-export const INDEXED_COLUMNS = `searchText, lensWidthMm, bridgeMm, templeMm, colourMask, lowestPrice,
-  highestPrice, currency, attributeCode, supplierId, variantPrices, rowid`;
+/** Every sort reads only these. */
+export const INDEXED_COLUMNS = `${NAME_INDEX_COLUMNS}, rowid`;
 
 /** `rowid` makes this order total, so pages never overlap. */
 const NAME_ORDER = INDEXED_COLUMNS;
@@ -154,19 +155,17 @@ export function getMatchCondition(criteria: CatalogCriteria): SqlFragment {
  * narrows it. `frames_by_supplier` checks visibility once per supplier, which suits many matches.
  * `frames_by_attributes` checks it once per match but scans faster, which suits few.
  */
-export function getMatchSource(
+export async function getMatchSource(
+  executor: SqlExecutor,
   filter: CatalogFilter,
-  scanIndex: 'frames_by_supplier' | 'frames_by_attributes' = 'frames_by_supplier',
-): string {
-  if (needsFullScan(filter)) {
-    return `frames INDEXED BY ${scanIndex}`;
-  }
+  scanIndex: FrameIndex = 'frames_by_supplier',
+): Promise<string> {
   if (filter.isInStore) {
     return 'frames NOT INDEXED';
   }
-  return filter.supplierId.length > 0
-    ? 'frames INDEXED BY frames_by_supplier'
-    : 'frames INDEXED BY frames_by_attributes';
+  const narrowingIndex =
+    filter.supplierId.length > 0 ? 'frames_by_supplier' : 'frames_by_attributes';
+  return getIndexedSource(executor, needsFullScan(filter) ? scanIndex : narrowingIndex);
 }
 
 /** Returns the ORDER BY terms. Prices sort within each currency, the store's first. */

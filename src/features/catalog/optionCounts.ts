@@ -28,7 +28,7 @@ function changeFilter(criteria: CatalogCriteria, changes: Partial<CatalogFilter>
   return { ...criteria, filter: { ...criteria.filter, ...changes } };
 }
 
-function countGroups<Value>(
+async function countGroups<Value>(
   executor: SqlExecutor,
   criteria: CatalogCriteria,
   column: 'supplierId' | 'attributeCode',
@@ -36,7 +36,7 @@ function countGroups<Value>(
   const { sql, parameters } = getMatchCondition(criteria);
   // An index that starts with `column` yields the groups without sorting.
   const index = column === 'attributeCode' ? 'frames_by_attributes' : 'frames_by_supplier';
-  const source = getMatchSource(criteria.filter, index);
+  const source = await getMatchSource(executor, criteria.filter, index);
   return executor.selectRows(
     `SELECT ${column} AS value, count(*) AS count FROM ${source} WHERE ${sql} GROUP BY ${column}`,
     parameters,
@@ -92,13 +92,14 @@ async function countColours(
   const anyColour = changeFilter(criteria, { colourFamily: [] });
   const condition = getMatchCondition(anyColour);
   const mask = getMatchedColourMask(criteria.filter);
+  const source = await getMatchSource(executor, anyColour.filter);
   const sums = COLOUR_FAMILIES.map(
     family => `count(*) FILTER (WHERE mask & ${encodeColours([family])}) AS ${family}`,
   );
   // OFFSET stops SQLite from flattening the subquery, which would compute `mask` once per colour.
   const [counts] = await executor.selectRows<CountsByValue>(
     `SELECT ${sums.join()} FROM (
-       SELECT ${mask.sql} AS mask FROM ${getMatchSource(anyColour.filter)}
+       SELECT ${mask.sql} AS mask FROM ${source}
        WHERE ${condition.sql} LIMIT -1 OFFSET 0
      )`,
     [...mask.parameters, ...condition.parameters],
@@ -127,8 +128,9 @@ export async function countOtherCurrencyFrames(
     return 0;
   }
   const { sql, parameters } = getMatchCondition(changeFilter(criteria, { price: OPEN_RANGE }));
+  const source = await getMatchSource(executor, criteria.filter);
   const [{ count }] = await executor.selectRows<{ count: number }>(
-    `SELECT count(*) AS count FROM ${getMatchSource(criteria.filter)}
+    `SELECT count(*) AS count FROM ${source}
      WHERE currency != ? AND lowestPrice IS NOT NULL AND ${sql}`,
     [criteria.storeCurrency, ...parameters],
   );

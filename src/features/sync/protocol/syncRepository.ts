@@ -7,6 +7,7 @@ import {
   upsertFrames,
   upsertSuppliers,
 } from '../../catalog/catalogWriter';
+import { createDeferredIndexes } from '../../catalog/frameIndexes';
 import type { FullPullProgress } from '../syncSlice';
 
 export interface SyncPosition {
@@ -64,6 +65,7 @@ export function commitFramePage(database: Database, page: FramePage): Promise<vo
 
     if (page.nextCursor === null) {
       await deleteStaleRows(transaction, 'frames');
+      await createDeferredIndexes(transaction);
       await transaction.execute(
         'UPDATE sync_state SET framesUpdatedSince = ?, framesCursor = NULL, pulledFrameCount = 0',
         [page.nextUpdatedSince],
