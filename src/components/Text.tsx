@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { type ColourName, colours, textStyles, type TextVariant } from '../theme';
 
 interface StyledTextProps extends TextProps {
@@ -18,11 +18,11 @@ export function Text({
   return (
     <NativeText
       {...textProps}
-      style={[
-        textStyles[variant],
-        { color: colours[colour], textAlign: isCentred ? 'center' : undefined },
-        style,
-      ]}
+      style={[textStyles[variant], { color: colours[colour] }, isCentred && styles.centred, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+});

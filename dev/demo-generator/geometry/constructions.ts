@@ -101,5 +101,3 @@ export const CONSTRUCTIONS = {
     ],
   },
 } satisfies Record<string, Construction>;
-
-export type ConstructionName = keyof typeof CONSTRUCTIONS;

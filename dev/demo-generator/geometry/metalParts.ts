@@ -2,14 +2,7 @@ import { BufferGeometry, Vector3, Vector3Tuple } from 'three';
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
 import { offsetContour } from './contour';
 import { findLensEdges, LensOutline } from './lensOutline';
-import {
-  createPair,
-  getWrapDepth,
-  MaterialName,
-  mirrorGeometry,
-  ModelPart,
-  wrapGeometry,
-} from './mesh';
+import { getWrapDepth, MaterialName, mirrorGeometry, ModelPart, wrapGeometry } from './mesh';
 import { createEllipsoid, createWire, SectionSize, sweepPath, Y_AXIS, Z_AXIS } from './sweep';
 import { createMetalTemples } from './temples';
 

@@ -1,9 +1,6 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
-import { useGetCatalogPageQuery } from '../catalog/catalogEndpoints';
-import { findMatchedVariant } from '../catalog/matchedVariant';
 import { useCatalogQuery } from '../catalog/useCatalogQuery';
-import { type CatalogResult, useCatalogResults } from '../catalog/useCatalogResults';
+import { type CatalogResult, useCatalogResults, useResultPage } from '../catalog/useCatalogResults';
 import type { Mode } from '../client-mode/modeSlice';
 import { useGetShortlistQuery } from '../shortlist/shortlistEndpoints';
 import { listNextFrames, type NextFrame } from './nextFrames';
@@ -14,15 +11,7 @@ const SUGGESTION_COUNT = 40;
 function useSuggestions(): CatalogResult[] {
   const query = useCatalogQuery();
   const request = { query: { ...query, searchText: '' }, offset: 0, limit: SUGGESTION_COUNT };
-  const { data } = useGetCatalogPageQuery(query.searchText ? request : skipToken);
-  return useMemo(
-    () =>
-      (data?.frames ?? []).map(frame => ({
-        frame,
-        variant: findMatchedVariant(frame, query.filter) ?? frame.variants[0],
-      })),
-    [data, query.filter],
-  );
+  return useResultPage(query.searchText ? request : null);
 }
 
 export function useNextFrames(clientId: string, openedFrameId: string, mode: Mode): NextFrame[] {
