@@ -1,10 +1,10 @@
 import { type RefObject, useLayoutEffect, useMemo, useRef } from 'react';
 import { Gesture, type SimultaneousGesture } from 'react-native-gesture-handler';
 import { limitPlacement, type Placement } from './placement';
+import type { TryOnPicture } from './scene/TryOnRenderer';
 import type { TryOnState } from './useTryOn';
 
 interface GestureHandlers {
-  start: () => void;
   drag: (event: { changeX: number; changeY: number }) => void;
   pinch: (event: { scaleChange: number }) => void;
   end: () => void;
@@ -15,8 +15,12 @@ interface GestureHandlers {
  * and each would then get its own copy of the variables here.
  */
 function createHandlers(tryOnRef: RefObject<TryOnState>): GestureHandlers {
-  let draft: Placement | null = null;
-  let activeCount = 0;
+  let draft: { picture: TryOnPicture; placement: Placement } | null = null;
+
+  /** A draft ends with its picture, because another frame can finish loading during a gesture. */
+  function getDraftPlacement(): Placement | null {
+    return draft?.picture === tryOnRef.current.picture ? draft.placement : null;
+  }
 
   function updateDraft(
     getChange: (placement: Placement, mmPerPoint: number) => Partial<Placement>,
@@ -27,15 +31,13 @@ function createHandlers(tryOnRef: RefObject<TryOnState>): GestureHandlers {
     }
     const { camera, hasMarkers } = picture.photo.pose;
     const mmPerPoint = picture.region.width / paneSize.width / camera.pixelsPerMm;
-    const current = draft ?? picture.placement;
-    draft = limitPlacement({ ...current, ...getChange(current, mmPerPoint) }, hasMarkers);
-    sceneRef.current?.previewPlacement(draft);
+    const current = getDraftPlacement() ?? picture.placement;
+    const placement = limitPlacement({ ...current, ...getChange(current, mmPerPoint) }, hasMarkers);
+    draft = { picture, placement };
+    sceneRef.current?.previewPlacement(placement);
   }
 
   return {
-    start: () => {
-      activeCount += 1;
-    },
     drag: ({ changeX, changeY }) =>
       updateDraft(({ offsetX, offsetY }, mmPerPoint) => ({
         offsetX: offsetX + changeX * mmPerPoint,
@@ -43,16 +45,15 @@ function createHandlers(tryOnRef: RefObject<TryOnState>): GestureHandlers {
       })),
     pinch: ({ scaleChange }) => updateDraft(({ scale }) => ({ scale: scale * scaleChange })),
     end: () => {
-      activeCount -= 1;
-      if (activeCount === 0 && draft) {
-        tryOnRef.current.commitPlacement(draft);
-        draft = null;
+      const placement = getDraftPlacement();
+      if (placement) {
+        tryOnRef.current.commitPlacement(placement);
       }
     },
   };
 }
 
-/** Drag and pinch. Their events redraw the scene directly; React renders only when both end. */
+/** Drag and pinch. Their events redraw the scene directly; React renders only when one ends. */
 export function usePlacementGesture(tryOn: TryOnState): SimultaneousGesture {
   const tryOnRef = useRef(tryOn);
   useLayoutEffect(() => {
@@ -67,15 +68,9 @@ export function usePlacementGesture(tryOn: TryOnState): SimultaneousGesture {
         .runOnJS(true)
         .averageTouches(true)
         .minDistance(2)
-        .onStart(handlers.start)
         .onChange(handlers.drag)
         .onEnd(handlers.end),
-      Gesture.Pinch()
-        .withTestId('frame-pinch')
-        .runOnJS(true)
-        .onStart(handlers.start)
-        .onChange(handlers.pinch)
-        .onEnd(handlers.end),
+      Gesture.Pinch().runOnJS(true).onChange(handlers.pinch).onEnd(handlers.end),
     );
   }, []);
 }

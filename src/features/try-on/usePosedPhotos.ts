@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import type { Texture } from 'three';
+import { LinearFilter, type Texture } from 'three';
 import { useDeviceServices } from '../../platform/DeviceServices';
 import type { ClientRecord } from '../clients/client';
 import type { ClientPhoto, PhotoAngle } from '../photos/clientPhoto';
@@ -14,11 +14,14 @@ export interface PosedPhotoState {
   isUnreadable: boolean;
 }
 
+/** A tablet's pane has at least half the photo's pixels across, so mipmaps would go unused. */
+const PHOTO_SAMPLING = { flipY: false, generateMipmaps: false, minFilter: LinearFilter };
+
 function usePhotoTexture(filePath: string | undefined): AsyncValue<Texture> {
   const { files, graphics } = useDeviceServices();
   const loadTexture = useCallback(async () => {
     const texture = filePath ? await graphics.loadTexture(files.getUri(filePath)) : null;
-    return texture && Object.assign(texture, { flipY: false });
+    return texture && Object.assign(texture, PHOTO_SAMPLING);
   }, [filePath, files, graphics]);
   return useAsyncValue(loadTexture);
 }

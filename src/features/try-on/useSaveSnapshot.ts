@@ -63,6 +63,10 @@ export function useSaveSnapshot(tryOn: TryOnState): SnapshotAction {
   }
 
   async function saveSnapshot(): Promise<void> {
+    // The scene still has the previous frame, and the button is disabled only for a slow load.
+    if (tryOn.isLoading) {
+      return;
+    }
     setIsSaving(true);
     try {
       await captureAndStore();

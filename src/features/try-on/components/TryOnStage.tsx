@@ -60,6 +60,14 @@ export function TryOnStage({
   const gesture = usePlacementGesture(tryOn);
   const { client, angle, photo, region, shownFrame, sizeLabel, problem } = tryOn;
 
+  const angleToggle = (
+    <AngleToggle
+      angle={angle}
+      hasSidePhoto={client.photos.side !== null}
+      onChange={tryOn.setAngle}
+    />
+  );
+
   function measurePane({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that is covered by another can report an empty layout.
     if (layout.width > 0 && layout.height > 0) {
@@ -97,6 +105,7 @@ export function TryOnStage({
           <Card style={styles.problemCard}>
             <ProblemMessage problem={problem} clientId={client.id} onRetry={onRetry} />
           </Card>
+          {problem === 'unreadablePhoto' && angle === 'side' && angleToggle}
         </ScrollView>
       )}
 
@@ -123,11 +132,7 @@ export function TryOnStage({
             </View>
           )}
           {shownFrame?.isTextureMissing && <Tag tone="warning" label={t('tryOn.textureMissing')} />}
-          <AngleToggle
-            angle={angle}
-            hasSidePhoto={client.photos.side !== null}
-            onChange={tryOn.setAngle}
-          />
+          {angleToggle}
         </View>
       )}
     </View>
@@ -140,6 +145,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.md,
     padding: spacing.lg,
     paddingTop: spacing.xxxl + spacing.lg,
   },

@@ -13,8 +13,10 @@ import { type PhotoCamera, projectPoint } from '../pose/photoCamera';
 import type { PhotoRegion } from '../pose/viewRegion';
 import { ImageQuad } from './ImageQuad';
 
-const TARGET_WIDTH_PX = 2560;
-const TARGET_HEIGHT_PX = 1280;
+const MAX_WIDTH_PX = 2560;
+const MAX_HEIGHT_PX = 1280;
+/** The target grows in steps of this size, so that a gesture seldom reallocates it. */
+const SIZE_STEP_PX = 256;
 const MAX_SUPERSAMPLING = 2;
 /** Covers a temple's bow and thickness. */
 const MARGIN_MM = 10;
@@ -37,13 +39,17 @@ export function getFrameRegion(
   return { left: bounds.min.x, top: bounds.min.y, width, height };
 }
 
+function growSize(currentPx: number, requiredPx: number): number {
+  return Math.max(currentPx, SIZE_STEP_PX * Math.ceil(requiredPx / SIZE_STEP_PX));
+}
+
 /**
  * Android has no multisampling, so the frame is drawn enlarged into a target and then reduced onto
  * the photo. Only the frame's own region is drawn, and the target has a 24-bit depth buffer.
  */
 export class FrameLayer {
   readonly quad: ImageQuad;
-  private readonly target = new WebGLRenderTarget(TARGET_WIDTH_PX, TARGET_HEIGHT_PX);
+  private readonly target = new WebGLRenderTarget();
 
   constructor(renderOrder: number) {
     this.quad = new ImageQuad(renderOrder);
@@ -61,10 +67,11 @@ export class FrameLayer {
     const outputScale = outputWidthPx / outputRegion.width;
     const scale = Math.min(
       MAX_SUPERSAMPLING * outputScale,
-      TARGET_WIDTH_PX / region.width,
-      TARGET_HEIGHT_PX / region.height,
+      MAX_WIDTH_PX / region.width,
+      MAX_HEIGHT_PX / region.height,
     );
     const [widthPx, heightPx] = [region.width, region.height].map(side => Math.floor(side * scale));
+    target.setSize(growSize(target.width, widthPx), growSize(target.height, heightPx));
     target.viewport.set(0, 0, widthPx, heightPx);
     // The clear reaches past the viewport, as do the samples at the quad's edges.
     target.scissor.set(0, 0, widthPx + 4, heightPx + 4);
@@ -72,9 +79,9 @@ export class FrameLayer {
     renderer.render(scene, camera);
 
     quad.setImage(target.texture, region, outputRegion);
-    quad.uvTransform.set(0, 0, widthPx / TARGET_WIDTH_PX, heightPx / TARGET_HEIGHT_PX);
+    quad.uvTransform.set(0, 0, widthPx / target.width, heightPx / target.height);
     const offsetPx = (0.25 * scale) / outputScale;
-    quad.sampleOffset.set(offsetPx / TARGET_WIDTH_PX, offsetPx / TARGET_HEIGHT_PX);
+    quad.sampleOffset.set(offsetPx / target.width, offsetPx / target.height);
   }
 
   dispose(): void {

@@ -22,8 +22,7 @@ const FRAGMENT_SHADER = /* glsl */ `
 
   void main() {
     if (sampleOffset.x == 0.0) {
-      // The bias keeps a slightly reduced photo sharp.
-      gl_FragColor = texture2D(image, vUv, -0.5);
+      gl_FragColor = texture2D(image, vUv);
       return;
     }
     vec2 mirroredOffset = vec2(sampleOffset.x, -sampleOffset.y);

@@ -1,8 +1,10 @@
 import {
   Camera,
   Group,
+  LinearSRGBColorSpace,
   Mesh,
-  MeshBasicMaterial,
+  NoToneMapping,
+  ShaderMaterial,
   type Texture,
   Vector2,
   Vector3,
@@ -43,7 +45,7 @@ export class TryOnRenderer {
   private readonly camera = new Camera();
   private readonly frameMeshes = new FrameMeshes();
   private readonly faceGeometry = createFaceGeometry();
-  private readonly occluderMaterial = new MeshBasicMaterial({
+  private readonly occluderMaterial = new ShaderMaterial({
     colorWrite: false,
     polygonOffset: true,
     polygonOffsetFactor: 1,
@@ -66,6 +68,10 @@ export class TryOnRenderer {
   constructor(private readonly renderer: WebGLRenderer) {
     this.photoQuad.uvTransform.set(0, 1, 1, -1);
     this.shadow.mesh.frustumCulled = false;
+    // The shaders write sRGB themselves. With the settings that three uses for a render target,
+    // each one is compiled once for both the screen and the targets.
+    renderer.outputColorSpace = LinearSRGBColorSpace;
+    renderer.toneMapping = NoToneMapping;
     renderer.setClearColor(0, 0);
     renderer.debug.onShaderError = (context, program) => {
       throw new Error(`A shader did not compile: ${context.getProgramInfoLog(program)}`);

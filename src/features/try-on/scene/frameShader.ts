@@ -83,7 +83,8 @@ export const FRAME_FRAGMENT_SHADER = /* glsl */ `
     vec3 toCamera = normalize(-vPosition);
     vec3 normal = normalize(vNormal) * (gl_FrontFacing ? 1.0 : -1.0);
     vec3 reflection = reflect(-toCamera, normal);
-    float grazing = 1.0 - abs(dot(normal, toCamera));
+    // Rounding can make the dot product exceed 1, and pow() of a negative base is undefined.
+    float grazing = max(1.0 - abs(dot(normal, toCamera)), 0.0);
 
     if (isLens) {
       float sheen = getSoftbox(reflection, KEY_DIRECTION, 0.62, 0.34);
