@@ -24,6 +24,7 @@ interface PillButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
+  isDoubleTapIgnored?: boolean;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -37,6 +38,7 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  isDoubleTapIgnored,
   accessibilityLabel = label,
   style,
 }: PillButtonProps): ReactElement {
@@ -46,6 +48,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      isDoubleTapIgnored={isDoubleTapIgnored}
       onPress={() => onPress()}
       style={[styles.button, styles[size], styles[variant], isDisabled && styles.disabled, style]}
     >

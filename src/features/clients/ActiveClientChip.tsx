@@ -46,6 +46,7 @@ export function ActiveClientChip(): ReactElement | null {
   return (
     <Touchable
       aria-label={t('clientMode.openClient', { name })}
+      isDoubleTapIgnored
       onPress={() => navigation.popTo('ClientDetail', { clientId: client.id })}
       style={[styles.chip, styles.outlined]}
     >

@@ -48,6 +48,7 @@ function ClientOverview({ client }: { client: ClientRecord }): ReactElement {
       <Button
         label={t('clientMode.start')}
         icon={isCompact ? undefined : 'lock-closed-outline'}
+        isDoubleTapIgnored
         onPress={startClientMode}
         style={mainActionStyle}
       />

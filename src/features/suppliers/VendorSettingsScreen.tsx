@@ -30,6 +30,7 @@ function BulkButtons({ suppliers, onPress }: BulkButtonsProps): ReactElement {
         label={t('suppliers.disableAll')}
         variant="outlined"
         isDisabled={filterByView(suppliers, 'enabled').length === 0}
+        isDoubleTapIgnored
         onPress={() => onPress(false)}
         style={styles.bulkButton}
       />
@@ -37,6 +38,7 @@ function BulkButtons({ suppliers, onPress }: BulkButtonsProps): ReactElement {
         label={t('suppliers.enableAll')}
         variant="outlined"
         isDisabled={filterByView(suppliers, 'disabled').length === 0}
+        isDoubleTapIgnored
         onPress={() => onPress(true)}
         style={styles.bulkButton}
       />
