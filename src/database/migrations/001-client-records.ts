@@ -65,6 +65,7 @@ export const createClientRecords = `
     code TEXT NOT NULL,
     colourName TEXT NOT NULL,
     sizeLabel TEXT NOT NULL,
+    thumbnailUrl TEXT,
     snapshotPath TEXT,
     snapshotDetails TEXT,
     source TEXT NOT NULL,

@@ -166,3 +166,12 @@ test.each([
 
   expect(await getItems()).toMatchObject([{ modelName: 'Marlow', unavailableReason }]);
 });
+
+test('an item keeps its thumbnail when its frame is removed', async () => {
+  const frame = buildFrame({ variants: [{ thumbnailUrl: '/files/marlow.jpg' }] });
+  await addToShortlist(account, buildAddition(clientId, 'retailer', frame));
+
+  await removeFrames(account.database, [frame.id]);
+
+  expect(await getItems()).toMatchObject([{ thumbnailUrl: '/files/marlow.jpg' }]);
+});

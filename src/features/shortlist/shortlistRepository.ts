@@ -40,7 +40,7 @@ export async function getShortlist(
   const rows = await database.selectRows<ShortlistColumns>(
     `SELECT items.id, frameId, variantId, supplierName, items.modelName, items.code, colourName,
        sizeLabel, snapshotPath, snapshotDetails, favourite,
-       variant.value ->> 'thumbnailUrl' AS thumbnailUrl,
+       coalesce(variant.value ->> 'thumbnailUrl', items.thumbnailUrl) AS thumbnailUrl,
        coalesce(
          ${getUnavailableReasonSql('items.frameId', 'items.supplierId')},
          iif(variant.value IS NULL, 'discontinued', NULL)
@@ -62,8 +62,8 @@ function insertItem(
 ): Promise<void> {
   return transaction.execute(
     `INSERT INTO shortlist_items (id, clientId, frameId, variantId, supplierId, supplierName,
-       modelName, code, colourName, sizeLabel, source, favourite, createdAt)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, 0, ?)`,
+       modelName, code, colourName, sizeLabel, thumbnailUrl, source, favourite, createdAt)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, 0, ?)`,
     [
       itemId,
       clientId,
@@ -75,6 +75,7 @@ function insertItem(
       frame.code,
       variant.colourName,
       formatSizeLabel(frame),
+      variant.thumbnailUrl,
       source,
       new Date().toISOString(),
     ],

@@ -179,6 +179,17 @@ describe('eviction', () => {
     expect(listCachedUrls()).toEqual([urls[0]]);
   });
 
+  test('keeps the thumbnail of a shortlisted frame that has left the catalog', async () => {
+    const { account, cache, urls, listCachedUrls } = await openCache();
+    const removedFrame = buildFrame({ id: 'removed', variants: [{ thumbnailUrl: urls[1] }] });
+    await viewInOrder(cache, urls);
+    await shortlistFrame(account, removedFrame);
+
+    await cache.evictFiles(0);
+
+    expect(listCachedUrls()).toEqual([urls[1]]);
+  });
+
   test('keeps the files of an offline supplier', async () => {
     const { account, cache, urls, frame, listCachedUrls } = await openCache();
     await viewInOrder(cache, urls);

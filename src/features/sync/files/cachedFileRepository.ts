@@ -1,5 +1,5 @@
 import type { Database, SqlExecutor } from '../../../database/Database';
-import { getFileUrlsSql, IS_PINNED_FRAME } from './pinnedFrameRepository';
+import { IS_PINNED_FRAME, PINNED_FILE_URLS } from './pinnedFrameRepository';
 
 export interface CacheSize {
   totalBytes: number;
@@ -53,7 +53,7 @@ export function planEviction(database: Database, targetBytes: number): Promise<E
   return database.runTransaction(async transaction => {
     await transaction.execute(
       `UPDATE cached_files SET isPinned = NOT isPinned
-       WHERE isPinned != (url IN (${getFileUrlsSql(IS_PINNED_FRAME)}))`,
+       WHERE isPinned != (url IN (${PINNED_FILE_URLS}))`,
     );
     // Unpinned frames may lose files now, so they are checked again if they are pinned later.
     await transaction.execute(

@@ -41,6 +41,10 @@ export function getFileUrlsSql(frameCondition: string): string {
     ) WHERE url IS NOT NULL`;
 }
 
+/** A shortlist item's own thumbnail is pinned too, since it outlives a discontinued frame. */
+export const PINNED_FILE_URLS = `${getFileUrlsSql(IS_PINNED_FRAME)}
+  UNION ALL SELECT thumbnailUrl FROM shortlist_items WHERE thumbnailUrl IS NOT NULL`;
+
 async function selectIds(
   executor: SqlExecutor,
   sql: string,
