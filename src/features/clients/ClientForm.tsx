@@ -88,7 +88,7 @@ export function ClientForm({ client }: { client: ClientRecord | null }): ReactEl
         <ConfirmDialog
           icon="people-outline"
           title={t('clients.form.duplicateTitle')}
-          message={t('clients.form.duplicateMessage', {
+          message={t(`clients.form.${duplicate.phone ? 'sameNameAndPhone' : 'sameName'}`, {
             name: formatClientName(duplicate),
             reference: formatClientReference(duplicate.referenceNumber),
           })}

@@ -19,6 +19,7 @@ export interface ClientDraft {
 
 export interface DuplicateClient extends ClientName {
   referenceNumber: number;
+  phone: string | null;
 }
 
 export function extractDigits(text: string): string {
@@ -51,7 +52,7 @@ export function findDuplicateClient(
   { id, details }: ClientDraft,
 ): Promise<DuplicateClient | null> {
   return database.selectRow(
-    `SELECT firstName, lastName, referenceNumber FROM clients
+    `SELECT firstName, lastName, referenceNumber, phone FROM clients
      WHERE searchName = ? AND phoneDigits = ? AND id IS NOT ? LIMIT 1`,
     [...getSearchValues(details), id],
   );

@@ -85,10 +85,20 @@ test('a duplicate is saved after the warning is accepted', async () => {
 
   await fillNewClient();
   await pressControl('Save');
-  await screen.findByText('ADA Lovelace (C-0001) has the same name and phone.');
+  await screen.findByText('ADA Lovelace (C-0001) has the same name.');
   await pressControl('Save anyway');
 
   expect(await screen.findByText(/^C-0002/)).toBeOnTheScreen();
+});
+
+test('the duplicate warning names the phone when both records have one', async () => {
+  await launchApp({ arrange: account => addTestClient(account, { phone: '555 0102' }) });
+
+  await fillNewClient();
+  await fillField('Phone', '5550102');
+  await pressControl('Save');
+
+  expect(await screen.findByText(/has the same name and phone/)).toBeOnTheScreen();
 });
 
 test('leaving a form with edits asks first and keeps them', async () => {
