@@ -21,5 +21,7 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.ts'],
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: '100%',
   testTimeout: 30_000,
 };

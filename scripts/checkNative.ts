@@ -1,8 +1,9 @@
 /** Runs the checks of the tablet builds that need neither Xcode nor the Android SDK. */
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e|benchmarks|scripts)\/|^\/src\/.*\.test\.tsx?$/;
@@ -21,16 +22,16 @@ const environment = {
 };
 
 /** Returns the program's standard output. A failure throws an error that includes it. */
-function runProgram(program: string, args: string[]): string {
+async function runProgram(program: string, args: string[]): Promise<string> {
   try {
-    return execFileSync(program, args, { env: environment, encoding: 'utf8', stdio: 'pipe' });
+    return (await promisify(execFile)(program, args, { env: environment })).stdout;
   } catch (error) {
     const { message, stdout = '' } = error as Error & { stdout?: string };
     throw new Error(`${message}\n${stdout}`, { cause: error });
   }
 }
 
-function runPackageScript(scriptPath: string, args: string[]): string {
+function runPackageScript(scriptPath: string, args: string[]): Promise<string> {
   return runProgram(process.execPath, [path.join('node_modules', scriptPath), ...args]);
 }
 
@@ -46,9 +47,9 @@ function assertReleaseSources(sourceMapPath: string): void {
   }
 }
 
-function checkBundle(platform: string, outputDirectory: string): void {
+async function checkBundle(platform: string, outputDirectory: string): Promise<void> {
   const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
-  runPackageScript('expo/bin/cli', [
+  await runPackageScript('expo/bin/cli', [
     'export:embed',
     `--platform=${platform}`,
     '--entry-file=index.js',
@@ -61,16 +62,23 @@ function checkBundle(platform: string, outputDirectory: string): void {
   assertReleaseSources(`${bundlePath}.map`);
 
   const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
-  runProgram(hermescPath, ['-emit-binary', '-O', '-w', '-out', `${bundlePath}.hbc`, bundlePath]);
+  await runProgram(hermescPath, [
+    '-emit-binary',
+    '-O',
+    '-w',
+    '-out',
+    `${bundlePath}.hbc`,
+    bundlePath,
+  ]);
   const sizeMegabytes = (statSync(`${bundlePath}.hbc`).size / 1e6).toFixed(1);
   console.log(
     `${platform}: release bundle compiles to ${sizeMegabytes} MB, with nothing from dev/`,
   );
 }
 
-function checkAutolinking(): void {
+async function checkAutolinking(): Promise<void> {
   // The command exits with 0 even when it finds duplicates.
-  const report = runPackageScript('expo/bin/autolinking', [
+  const report = await runPackageScript('expo/bin/autolinking', [
     'verify',
     '--platform=native',
     '--json',
@@ -83,8 +91,8 @@ function checkAutolinking(): void {
   console.log(`Autolinking finds ${dependencies.length} native modules and no duplicates`);
 }
 
-function checkCodegen(outputDirectory: string): void {
-  runPackageScript('react-native/scripts/generate-codegen-artifacts.js', [
+async function checkCodegen(outputDirectory: string): Promise<void> {
+  await runPackageScript('react-native/scripts/generate-codegen-artifacts.js', [
     '--path=.',
     '--targetPlatform=all',
     `--outputPath=${path.join(outputDirectory, 'codegen')}`,
@@ -92,13 +100,20 @@ function checkCodegen(outputDirectory: string): void {
   console.log('Codegen succeeds for both platforms');
 }
 
-const outputDirectory = mkdtempSync(path.join(tmpdir(), 'panto-native-'));
-try {
-  checkAutolinking();
-  checkCodegen(outputDirectory);
-  for (const platform of PLATFORMS) {
-    checkBundle(platform, outputDirectory);
-  }
-} finally {
+async function runChecks(): Promise<void> {
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'panto-native-'));
+  const results = await Promise.allSettled([
+    checkAutolinking(),
+    checkCodegen(outputDirectory),
+    ...PLATFORMS.map(platform => checkBundle(platform, outputDirectory)),
+  ]);
   rmSync(outputDirectory, { recursive: true });
+  for (const result of results) {
+    if (result.status === 'rejected') {
+      console.error(result.reason);
+      process.exitCode = 1;
+    }
+  }
 }
+
+void runChecks();
