@@ -17,7 +17,7 @@ import {
 } from './support/tryOnSteps';
 
 const { views } = groundTruth;
-const SITTERS = [
+const SUBJECTS = [
   { person: 'woman', pd: '61.1', front: views.womanFront, side: views.womanSide },
   { person: 'man', pd: '62.5', front: views.manFront, side: views.manSide },
 ] as const;
@@ -90,11 +90,11 @@ test.beforeEach(async ({ runFlask }, testInfo) => {
   await runFlask(['catalog', 'import', join(directory, 'frames.csv'), '--supplier', 'Test Models']);
 });
 
-for (const sitter of SITTERS) {
-  test(`the lens boxes of a 44–16 and a 56–18 frame span 104 and 130 mm on the ${sitter.person}`, async ({
+for (const subject of SUBJECTS) {
+  test(`the lens boxes of a 44–16 and a 56–18 frame span 104 and 130 mm on the ${subject.person}`, async ({
     page,
   }) => {
-    await preparePhotographedClient(page, sitter);
+    await preparePhotographedClient(page, subject);
 
     await openTryOn(page, 'Narrow');
     const narrowSpanMm = await measureLensSpanMm(page);
@@ -107,17 +107,17 @@ for (const sitter of SITTERS) {
     expect(narrowSpanMm / wideSpanMm).toBeCloseTo(104 / 130, 2);
   });
 
-  test(`the near temple reaches the ear marker and the far one stays off the ${sitter.person}'s face`, async ({
+  test(`the near temple reaches the ear marker and the far one stays off the ${subject.person}'s face`, async ({
     page,
   }) => {
-    await preparePhotographedClient(page, sitter);
-    await moveEarMarker(page, sitter.side);
+    await preparePhotographedClient(page, subject);
+    await moveEarMarker(page, subject.side);
 
     await openTryOn(page, 'Untinted');
     await showSidePhoto(page);
 
     const pixels = await readStagePixels(page);
-    const [earX, earY] = sitter.side.nearEarTop;
+    const [earX, earY] = subject.side.nearEarTop;
     const nearTemple = pixels.filter(({ drawn }) => isBlue(drawn));
     const farTemple = pixels.filter(({ drawn }) => isRed(drawn));
     expect(

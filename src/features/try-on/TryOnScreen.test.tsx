@@ -20,7 +20,7 @@ const CLIENT_NAME = /Ada Lovelace/;
 const { pupils, noseBridge } = groundTruth.views.womanFront;
 const ANCHORS = { pupils, noseBridge, earTop: null, landmarks: null };
 
-interface Visit {
+interface VisitOptions {
   pdMm?: number | null;
   angles?: PhotoAngle[];
   marlowModel?: string;
@@ -33,7 +33,7 @@ async function startVisit({
   angles = ['front', 'side'],
   marlowModel,
   isClientMode,
-}: Visit = {}) {
+}: VisitOptions = {}) {
   const tablet = await createTestTablet({ frames: [] });
   const { catalog } = tablet.server;
   const frames = [
@@ -225,20 +225,21 @@ test('an uncached model needs a connection, and loads once there is one', async 
   await screen.findByText('Connect to try on this frame');
 
   await act(async () => services.controls.network.setConnected(true));
-  await pressControl('Try again');
 
   expect(await findPicture('Marlow in Black on the front photo')).toBeOnTheScreen();
 });
 
-test('a model that does not fit on the disk says so', async () => {
+test('a model that did not fit on the disk can be tried again', async () => {
   const { services } = await startVisit();
-  jest
-    .spyOn(services.files, 'download')
-    .mockRejectedValue(new Error('ENOSPC: no space left on device'));
-
+  const download = jest.spyOn(services.files, 'download');
+  download.mockRejectedValue(new Error('ENOSPC: no space left on device'));
   await openTryOn();
+  await screen.findByText('This tablet is out of space');
 
-  expect(await screen.findByText('This tablet is out of space')).toBeOnTheScreen();
+  download.mockRestore();
+  await pressControl('Try again');
+
+  expect(await findPicture('Marlow in Black on the front photo')).toBeOnTheScreen();
 });
 
 test('a GL failure gives a message and no crash', async () => {

@@ -13,10 +13,13 @@ interface Outcome<Value> extends Omit<AsyncValue<Value>, 'isLoading'> {
 }
 
 /**
- * Runs `load` whenever its identity changes. It serves textures and geometry, which cannot be kept
- * in the Redux store.
+ * Runs `load` whenever its identity or `reloadKey` changes. It serves textures and geometry, which
+ * cannot be kept in the Redux store.
  */
-export function useAsyncValue<Value>(load: () => Promise<Value | null>): AsyncValue<Value> {
+export function useAsyncValue<Value>(
+  load: () => Promise<Value | null>,
+  reloadKey?: unknown,
+): AsyncValue<Value> {
   const [outcome, setOutcome] = useState<Outcome<Value> | null>(null);
 
   useEffect(() => {
@@ -28,7 +31,7 @@ export function useAsyncValue<Value>(load: () => Promise<Value | null>): AsyncVa
     return () => {
       isCurrent = false;
     };
-  }, [load]);
+  }, [load, reloadKey]);
 
   const isLoading = outcome?.load !== load;
   return { value: outcome?.value ?? null, error: isLoading ? null : outcome.error, isLoading };

@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import type { FrameVariant } from '../../api/types';
 import { useDeviceServices } from '../../platform/DeviceServices';
+import { useIsConnected } from '../../platform/useIsConnected';
 import type { CatalogFrame } from '../catalog/catalogFrame';
 import { useFileCache } from '../sync/useFileCache';
 import { createFrameLoader, type LoadedFrame } from './model/createFrameLoader';
@@ -14,5 +15,7 @@ export function useLoadedFrame(
   const services = useDeviceServices();
   const fileCache = useFileCache();
   const loadFrame = useMemo(() => createFrameLoader(services, fileCache), [services, fileCache]);
-  return useAsyncValue(useCallback(() => loadFrame(frame, variant), [loadFrame, frame, variant]));
+  const loadSelection = useCallback(() => loadFrame(frame, variant), [loadFrame, frame, variant]);
+  // A model or texture that could not be downloaded is requested again on reconnection.
+  return useAsyncValue(loadSelection, useIsConnected());
 }

@@ -14,6 +14,9 @@ interface FrameSummaryProps {
   pdMm: number | null;
 }
 
+/** A longer name would be cut off at title size. */
+const MAX_TITLE_LENGTH = 24;
+
 export function FrameSummary({ frame, variant, pdMm }: FrameSummaryProps): ReactElement {
   const { isCompact } = useWindowLayout();
   const decentration = pdMm === null ? [] : [describeDecentration(frame, pdMm).summary];
@@ -25,8 +28,8 @@ export function FrameSummary({ frame, variant, pdMm }: FrameSummaryProps): React
       <View style={styles.titleRow}>
         <Text
           role="heading"
-          variant={isCompact ? 'heading' : 'title'}
-          numberOfLines={2}
+          variant={isCompact || frame.modelName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          numberOfLines={3}
           style={styles.name}
         >
           {frame.modelName}

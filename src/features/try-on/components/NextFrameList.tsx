@@ -48,6 +48,7 @@ export function NextFrameList({
         role="radio"
         aria-checked={isCurrent}
         aria-label={isShortlisted ? t(`tryOn.next.shortlisted.${mode}`, { modelName }) : modelName}
+        isDoubleTapIgnored
         onPress={() => onSelect(item)}
         style={[styles.tile, isCurrent && styles.currentTile]}
       >

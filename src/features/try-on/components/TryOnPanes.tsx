@@ -6,7 +6,7 @@ import type { FrameVariant } from '../../../api/types';
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
 import type { FrameSelection } from '../../../navigation/routes';
-import { maxWidths, spacing } from '../../../theme';
+import { colours, maxWidths, spacing } from '../../../theme';
 import { useWindowLayout } from '../../../theme/useWindowLayout';
 import type { CatalogFrame } from '../../catalog/catalogFrame';
 import { ColourPicker } from '../../catalog/ColourPicker';
@@ -49,6 +49,7 @@ export function TryOnPanes({
   const [wasLoading] = useDebounce(tryOn.isLoading, SLOW_LOAD_MS);
   const isLoadSlow = tryOn.isLoading && wasLoading;
   const hasColumns = !hasTwoPanes && !isCompact;
+  const summary = <FrameSummary frame={frame} variant={variant} pdMm={client.pdMm} />;
 
   return (
     <View style={rootStyle}>
@@ -60,6 +61,10 @@ export function TryOnPanes({
         style={stageStyle}
       />
       <View style={panelStyle}>
+        {/* The side panel has room to keep the name and price in view while the list scrolls. */}
+        {hasTwoPanes && (
+          <View style={[styles.pinned, { paddingHorizontal: gutter }]}>{summary}</View>
+        )}
         <NextFrameList
           clientId={client.id}
           openedFrameId={openedFrameId}
@@ -70,11 +75,11 @@ export function TryOnPanes({
           <View
             style={[
               hasColumns && styles.columns,
-              { paddingTop: isCompact ? spacing.lg : spacing.xl },
+              { paddingTop: hasColumns ? spacing.xl : spacing.lg },
             ]}
           >
             <View style={[styles.details, hasColumns && styles.column]}>
-              <FrameSummary frame={frame} variant={variant} pdMm={client.pdMm} />
+              {!hasTwoPanes && summary}
               <ColourPicker
                 variants={frame.variants}
                 selectedVariant={variant}
@@ -95,6 +100,7 @@ export function TryOnPanes({
             size="large"
             isDisabled={!tryOn.picture?.frame || isLoadSlow}
             isBusy={isSaving}
+            isDoubleTapIgnored
             onPress={() => void saveSnapshot()}
             style={styles.save}
           />
@@ -105,6 +111,12 @@ export function TryOnPanes({
 }
 
 const styles = StyleSheet.create({
+  pinned: {
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colours.border,
+  },
   columns: { flexDirection: 'row', gap: spacing.xxl },
   column: { flex: 1 },
   details: { gap: spacing.lg },
