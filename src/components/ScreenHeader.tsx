@@ -41,7 +41,7 @@ export function ScreenHeader({
           </Text>
         )}
         {subtitle && (
-          <Text variant="caption" colour="secondaryText" numberOfLines={1}>
+          <Text variant="caption" colour="secondaryText" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

@@ -116,5 +116,5 @@ const styles = StyleSheet.create({
   pane: { width: 372 },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  barButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.lg },
+  barButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

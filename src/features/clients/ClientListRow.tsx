@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
   compact: { gap: spacing.md, paddingHorizontal: spacing.md },
   names: { flex: 1, gap: 2 },
   placeholderNames: { gap: spacing.sm },
-  photoStatus: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minWidth: 104 },
+  photoStatus: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minWidth: 124 },
   visit: { minWidth: 84, textAlign: 'right' },
 });

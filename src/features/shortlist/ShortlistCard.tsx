@@ -50,7 +50,7 @@ export function ShortlistCard({ item, onPress }: ShortlistCardProps): ReactEleme
             </Text>
           )}
           {snapshot && !unavailableLabel && (
-            <Text variant="caption" colour="secondaryText" numberOfLines={1}>
+            <Text variant="caption" colour="secondaryText" numberOfLines={2}>
               {snapshot.scaleLabel}
             </Text>
           )}

@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   error: { padding: spacing.sm, backgroundColor: colours.errorTint },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
+import { spacing } from '../../../theme';
 import { MarkerEditor } from '../markers/MarkerEditor';
 import { findUnplacedMarker, hasOverlappingPupils, type Markers } from '../markers/markers';
 import type { PhotoDraft } from './photoDraft';
@@ -64,5 +65,5 @@ export function ReviewStep({
 }
 
 const styles = StyleSheet.create({
-  confirmButton: { flex: 1 },
+  confirmButton: { flex: 1, paddingHorizontal: spacing.sm },
 });
