@@ -25,7 +25,11 @@ import {
 
 const { womanFront, womanSide } = groundTruth.views;
 
-test.beforeEach(({ page }) => preparePhotographedClient(page));
+test.beforeEach(async ({ page }) => {
+  await preparePhotographedClient(page);
+  // A toast that ends between the two screenshots of `readStagePixels` would count as frame pixels.
+  await expect(page.getByText('Photos saved')).toBeHidden();
+});
 
 test('acceptance 8: a frame shows on both photos and its snapshot is on the shortlist after a restart', async ({
   page,
