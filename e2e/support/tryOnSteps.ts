@@ -8,7 +8,7 @@ import {
   signInAndSetUp,
 } from './steps';
 
-interface Sitter {
+interface PortraitClient {
   person?: 'woman' | 'man';
   pd?: string;
 }
@@ -24,7 +24,7 @@ export function getRadio(page: Page, name: string | RegExp): Locator {
 /** Starts on a new tablet and ends on Catalog, serving a client who has both photos. */
 export async function preparePhotographedClient(
   page: Page,
-  { person, pd = '61' }: Sitter = {},
+  { person, pd = '61' }: PortraitClient = {},
 ): Promise<void> {
   await signInAndSetUp(page);
   await addClient(page, { firstName: 'Amara', lastName: 'Okafor', pd });
