@@ -87,7 +87,11 @@ test('catalog without frames to show', async ({ page }) => {
 
 test('catalog while loading and after a failure', async ({ page }) => {
   await signInAndSetUp(page);
+  await setSwitch(page, 'databaseFault', 'stall');
   await openCatalog(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureSizes(page, 'catalog-loading');
+  await setSwitch(page, 'databaseFault', 'none');
   await expect(getButton(page, /^Aksel,/)).toBeVisible();
   await setSwitch(page, 'databaseFault', 'fail');
   await page.getByRole('searchbox').fill('a');

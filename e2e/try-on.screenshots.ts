@@ -26,12 +26,12 @@ test('Try-On for a client with photos', async ({ page }) => {
   await getButton(page, /^Camden,/).click();
   await getButton(page, 'Try on').click();
   await waitForPicture(page, /on the front photo$/);
-  await captureSizes(page, 'try-on-front');
+  await captureSizes(page, 'try-on-front', () => waitForPicture(page, /photo$/));
 
   await showSidePhoto(page);
   await pinchFrame(page, 1.3);
   await expect(page.getByText(/^Resized/)).toBeVisible();
-  await captureSizes(page, 'try-on-side-resized');
+  await captureSizes(page, 'try-on-side-resized', () => waitForPicture(page, /photo$/));
 
   await setOffline(page, true);
   await getRadio(page, 'Colette').click();
@@ -65,7 +65,9 @@ test('Try-On in client mode with one photo, a long name and a corrupt model', as
   await getButton(page, /^Air Feather/).click();
   await getButton(page, 'Try on').click();
   await waitForPicture(page, /on the front photo$/);
-  await captureSizes(page, 'try-on-client-front-only-long-name');
+  await captureSizes(page, 'try-on-client-front-only-long-name', () =>
+    waitForPicture(page, /photo$/),
+  );
 
   await page.route(`**${CORRUPT_MODEL_URL}`, route => route.fulfill({ body: CORRUPT_MODEL }));
   await getRadio(page, 'Breaker').click();

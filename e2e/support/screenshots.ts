@@ -19,22 +19,29 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
 }
 
 async function saveScreenshot(page: Page, fileName: string): Promise<void> {
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.screenshot({ path: `screenshots/${fileName}.png` });
 }
 
 /**
  * Checks the accessibility of the current screen. In the `screenshots` project it also writes
  * `screenshots/<name>-<width>.png` for each size, and `<name>-<width>-large-text.png` for two.
+ * `waitUntilDrawn` runs after each change of size, for content that is slower than the layout.
  */
-export async function captureSizes(page: Page, name: string): Promise<void> {
+export async function captureSizes(
+  page: Page,
+  name: string,
+  waitUntilDrawn?: () => Promise<void>,
+): Promise<void> {
   if (test.info().project.name === 'screenshots') {
     // The last one is the default viewport, at which the test continues.
     for (const viewport of [PHONE, PORTRAIT_TABLET, LANDSCAPE_TABLET]) {
       await page.setViewportSize(viewport);
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await waitUntilDrawn?.();
       await saveScreenshot(page, `${name}-${viewport.width}`);
       if (viewport !== PORTRAIT_TABLET) {
         const restoreText = await scaleText(page, LARGE_TEXT_SCALE);
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
         await saveScreenshot(page, `${name}-${viewport.width}-large-text`);
         await restoreText();
       }
