@@ -33,19 +33,19 @@ const frames = generated.frames.map((frame, index) =>
 const stockFrameIds = frames.filter((_, index) => index % 3 === 0).map(({ id }) => id);
 const prices = frames.slice(0, 200).map(frame => toMajorUnits(frame.variants[1].priceMinor, frame));
 
-function mostlyDefault<Value>(arbitrary: fc.Arbitrary<Value>, defaultValue: Value) {
+function biasToDefault<Value>(arbitrary: fc.Arbitrary<Value>, defaultValue: Value) {
   return fc.oneof({ arbitrary: fc.constant(defaultValue), weight: 4 }, { arbitrary, weight: 1 });
 }
 
 function selectionOf<Value>(values: readonly Value[]) {
-  return mostlyDefault<Value[]>(fc.subarray([...values]), []);
+  return biasToDefault<Value[]>(fc.subarray([...values]), []);
 }
 
 function rangeOf(bound: fc.Arbitrary<number | null>) {
   const range = fc
     .tuple(fc.option(bound, { freq: 3 }), fc.option(bound, { freq: 3 }))
     .map(([a, b]) => (a !== null && b !== null && a > b ? { min: b, max: a } : { min: a, max: b }));
-  return mostlyDefault(range, OPEN_RANGE);
+  return biasToDefault(range, OPEN_RANGE);
 }
 
 const filterArbitrary: fc.Arbitrary<CatalogFilter> = fc.record({
@@ -60,13 +60,13 @@ const filterArbitrary: fc.Arbitrary<CatalogFilter> = fc.record({
   bridgeMm: rangeOf(fc.integer({ min: 14, max: 23 })),
   templeMm: rangeOf(fc.integer({ min: 125, max: 150 })),
   price: rangeOf(fc.constantFrom(...prices)),
-  isInStore: mostlyDefault(fc.constant(true), false),
+  isInStore: biasToDefault(fc.constant(true), false),
 });
 
 const queryArbitrary = fc
   .tuple(
     filterArbitrary,
-    mostlyDefault(fc.constantFrom('a', 'ma', '10 e', suppliers[0].name, suppliers[10].name), ''),
+    biasToDefault(fc.constantFrom('a', 'ma', '10 e', suppliers[0].name, suppliers[10].name), ''),
     fc.constantFrom({ order: 'name' }, { order: 'price' }, { order: 'bestFit', pdMm: 68.5 }),
   )
   .map(([filter, searchText, sort]) => createQuery(filter, searchText, sort));
